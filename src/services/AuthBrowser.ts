@@ -1,0 +1,8 @@
+/** The system browser, presented over the app. */
+export interface AuthBrowser {
+  /** The URI to which the server redirects to end an auth session. */
+  returnUri: string;
+  /** Resolves to `returnUri` with the server's query string, or to null when the user cancels. */
+  openAuthSession(url: string): Promise<string | null>;
+  openPage(url: string): Promise<void>;
+}

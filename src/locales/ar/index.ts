@@ -1,3 +1,4 @@
+import app from './app.json';
 import approvals from './approvals.json';
 import auth from './auth.json';
 import badges from './badges.json';
@@ -23,6 +24,7 @@ import tasks from './tasks.json';
 import team from './team.json';
 
 export default {
+  app,
   approvals,
   auth,
   badges,

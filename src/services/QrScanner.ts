@@ -6,7 +6,7 @@ export type CameraPermission = 'granted' | 'undetermined' | 'denied';
 
 export interface QrCameraViewProps {
   isTorchOn: boolean;
-  /** Called several times a second for as long as a code stays in view. */
+  /** Called repeatedly, at least twice a second, for as long as a code stays in view. */
   onCodeRead(code: string): void;
   /** Called when the camera cannot start, for example because another app is using it. */
   onError?(error: Error): void;

@@ -1,0 +1,17 @@
+import type { KnipConfig } from 'knip';
+
+// knip evaluates app.config.ts to find the Expo plugins, and that file requires this variable.
+process.env.API_URL ??= 'https://api.example.com';
+
+export default {
+  entry: ['dev/index.tsx', 'dev/metro.config.js', 'react-native.config.js'],
+  project: ['*.{js,ts}', '{src,dev,e2e,scripts}/**/*.{ts,tsx}'],
+  ignoreWorkspaces: ['dev'],
+  ignoreIssues: { 'src/api/generated/**': ['types'] },
+  ignoreBinaries: ['poetry'],
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  playwright: {
+    config: ['playwright*.config.ts'],
+    entry: ['e2e/*.spec.ts', 'e2e/screenshots/*.ts'],
+  },
+} satisfies KnipConfig;

@@ -1,29 +1,46 @@
 import { toAsciiDigits } from './digits';
 
-const ASCII_PATTERN = /^[\x20-\x7e]*$/;
-const MARK_PATTERN = /[\p{M}\u0640]/gu;
+const PLAIN_TEXT_PATTERN = /^[A-Za-z0-9 ]*$/;
+const IGNORED_PATTERN = /[\p{M}\p{Cf}\u0640'’]/gu;
+const SEPARATOR_PATTERN = /[^\p{L}\p{N}]+/gu;
 
-/** Folds the differences that search ignores. The server's `core/search.py` applies the same rules. */
+const EQUIVALENT_LETTERS: Record<string, string> = {
+  ٱ: 'ا',
+  ى: 'ي',
+  ة: 'ه',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  ı: 'i',
+};
+const VARIANT_PATTERN = new RegExp(`[${Object.keys(EQUIVALENT_LETTERS).join('')}]`, 'g');
+
+/**
+ * Folds case, accents, Arabic diacritics and letter variants; punctuation becomes a space.
+ * `server/tarhab/core/search.py` is the server's copy, tested with the same cases.
+ */
 export function normalizeSearchText(text: string): string {
-  const foldedText = ASCII_PATTERN.test(text)
-    ? text
-    : toAsciiDigits(text.normalize('NFKD').replace(MARK_PATTERN, ''))
-        .replace(/ى/g, 'ي')
-        .replace(/ة/g, 'ه');
-  return foldedText.toLowerCase().replace(/\s+/g, ' ').trim();
+  if (PLAIN_TEXT_PATTERN.test(text)) return text.toLowerCase().replace(/ +/g, ' ').trim();
+  return toAsciiDigits(text.normalize('NFKD').toLowerCase())
+    .replace(IGNORED_PATTERN, '')
+    .replace(VARIANT_PATTERN, (letter) => EQUIVALENT_LETTERS[letter] ?? letter)
+    .replace(SEPARATOR_PATTERN, ' ')
+    .trim();
 }
 
-/** Returns the `items` whose text contains every word of `query`, in any order. */
+/** Returns a predicate: whether an already normalized text contains every word of `query`. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeSearchText(query).split(' ');
+  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+}
+
+/** Filters a short list. For a long one, normalize each text once and use `createSearchMatcher`. */
 export function filterBySearch<Item>(
   items: readonly Item[],
   query: string,
   getText: (item: Item) => string,
 ): readonly Item[] {
-  const normalizedQuery = normalizeSearchText(query);
-  if (normalizedQuery === '') return items;
-  const words = normalizedQuery.split(' ');
-  return items.filter((item) => {
-    const text = normalizeSearchText(getText(item));
-    return words.every((word) => text.includes(word));
-  });
+  if (query === '') return items;
+  const matchesQuery = createSearchMatcher(query);
+  return items.filter((item) => matchesQuery(normalizeSearchText(getText(item))));
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../theme';
 import AppText from './AppText';
-import Icon from './Icon';
+import FieldError from './FieldError';
 import Row from './Row';
 
 export type FieldProps = {
@@ -39,14 +39,7 @@ export default function Field({
         )}
       </Row>
       {children}
-      {error ? (
-        <Row gap="xs" role="alert" aria-live="polite" style={styles.error}>
-          <Icon name="alert-circle-outline" size={17} color="danger" />
-          <AppText variant="small" color="danger" style={styles.errorText}>
-            {error}
-          </AppText>
-        </Row>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <AppText variant="small" color="textSecondary">
           {hint}
@@ -58,6 +51,4 @@ export default function Field({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs + 2 },
-  error: { alignItems: 'flex-start' },
-  errorText: { flex: 1 },
 });

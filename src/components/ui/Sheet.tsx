@@ -24,6 +24,8 @@ type Props = {
   onClosed?: () => void;
   /** Buttons that stay above the keyboard. */
   footer?: ReactNode;
+  /** A banner above the footer's buttons. */
+  notice?: ReactNode;
   /** `form` scrolls with a gutter, `rows` scrolls without one, `list` is full height for a list. */
   layout?: 'form' | 'rows' | 'list';
   children: ReactNode;
@@ -36,6 +38,7 @@ export default function Sheet({
   onClose,
   onClosed,
   footer,
+  notice,
   layout = 'form',
   children,
 }: Props) {
@@ -113,6 +116,7 @@ export default function Sheet({
             )}
             {footer ? (
               <View style={styles.footer}>
+                {notice || null}
                 <ButtonRow>{footer}</ButtonRow>
               </View>
             ) : null}
@@ -143,5 +147,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   header: { paddingStart: spacing.lg, paddingEnd: spacing.sm, paddingVertical: spacing.sm },
   form: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

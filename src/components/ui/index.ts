@@ -15,6 +15,7 @@ export { default as EmptyState } from './EmptyState';
 export { default as ErrorState } from './ErrorState';
 export { default as ExpandableSection } from './ExpandableSection';
 export { default as Field } from './Field';
+export { default as FieldError } from './FieldError';
 export { default as FilterChips } from './FilterChips';
 export { default as FloatingActionButton } from './FloatingActionButton';
 export { default as Footer } from './Footer';

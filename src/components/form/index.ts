@@ -1,0 +1,14 @@
+export { applySubmitError } from './applySubmitError';
+export { default as FormDateField } from './FormDateField';
+export { default as FormDateTimeField } from './FormDateTimeField';
+export { default as FormMoneyField } from './FormMoneyField';
+export { default as FormNumberField } from './FormNumberField';
+export { default as FormScreen } from './FormScreen';
+export { default as FormSegmentedField } from './FormSegmentedField';
+export { default as FormSelectField } from './FormSelectField';
+export { default as FormSheet } from './FormSheet';
+export { default as FormSuggestionField } from './FormSuggestionField';
+export { default as FormSwitchField } from './FormSwitchField';
+export { default as FormTextField } from './FormTextField';
+export { default as FormVatNumberField } from './FormVatNumberField';
+export * from './rules';

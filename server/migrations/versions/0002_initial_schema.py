@@ -1,0 +1,708 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("locale", sa.String(length=32), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "workspaces",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("locale", sa.String(length=32), nullable=False),
+        sa.Column("legal_name", sa.Text(), nullable=True),
+        sa.Column("payment_instructions", sa.Text(), nullable=True),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column("einvoice_status", sa.String(length=32), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("vat_number", sa.Text(), nullable=True),
+        sa.Column("cr_number", sa.Text(), nullable=True),
+        sa.Column("street", sa.Text(), nullable=True),
+        sa.Column("building_number", sa.Text(), nullable=True),
+        sa.Column("district", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
+    )
+    op.create_table(
+        "contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("company", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("is_business", sa.Boolean(), nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("vat_number", sa.Text(), nullable=True),
+        sa.Column("cr_number", sa.Text(), nullable=True),
+        sa.Column("street", sa.Text(), nullable=True),
+        sa.Column("building_number", sa.Text(), nullable=True),
+        sa.Column("district", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_contacts_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_contacts_workspace_id_id")),
+    )
+    op.create_index(
+        "ix_contacts_search_text",
+        "contacts",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_contacts_workspace_id_search_text_id"),
+        "contacts",
+        ["workspace_id", "search_text", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("role", sa.String(length=32), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_members_user_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_members_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint(
+            "user_id", "workspace_id", name=op.f("uq_members_user_id_workspace_id")
+        ),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_members_workspace_id_id")),
+    )
+    op.create_table(
+        "outgoing_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_outgoing_emails_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_outgoing_emails_workspace_id_id")),
+    )
+    op.create_index(
+        "ix_outgoing_emails_due_at",
+        "outgoing_emails",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_record_id"), "outgoing_emails", ["record_id"], unique=False
+    )
+    op.create_table(
+        "stored_responses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("status", sa.Integer(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_stored_responses_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_stored_responses_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_responses")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_stored_responses_workspace_id_id")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "user_id",
+            "key_hash",
+            name=op.f("uq_stored_responses_workspace_id_user_id_key_hash"),
+        ),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("type", sa.String(length=32), nullable=False),
+        sa.Column("venue", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("registered_count", sa.Integer(), nullable=False),
+        sa.Column("arrived_count", sa.Integer(), nullable=False),
+        sa.Column("guest_revision", sa.Integer(), nullable=False),
+        sa.CheckConstraint("end_at > start_at", name=op.f("ck_events_end_after_start")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "client_id"],
+            ["contacts.workspace_id", "contacts.id"],
+            name=op.f("fk_events_workspace_id_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_events_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_events_workspace_id_id")),
+    )
+    op.create_index(op.f("ix_events_client_id"), "events", ["client_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("purpose", sa.String(length=32), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("uploaded_by_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "uploaded_by_id"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_media_workspace_id_uploaded_by_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_media_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_media_workspace_id_id")),
+    )
+    op.create_table(
+        "expenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=True),
+        sa.Column("receipt_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("supplier_invoice_number", sa.Text(), nullable=True),
+        sa.Column("expense_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("vat_amount", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("submitted_by_id", sa.Uuid(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by_id"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_expenses_workspace_id_created_by_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_expenses_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "receipt_id"],
+            ["media.workspace_id", "media.id"],
+            name=op.f("fk_expenses_workspace_id_receipt_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "vendor_id"],
+            ["contacts.workspace_id", "contacts.id"],
+            name=op.f("fk_expenses_workspace_id_vendor_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_expenses_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_expenses_workspace_id_id")),
+    )
+    op.create_index(op.f("ix_expenses_event_id"), "expenses", ["event_id"], unique=False)
+    op.create_index(op.f("ix_expenses_vendor_id"), "expenses", ["vendor_id"], unique=False)
+    op.create_index(
+        op.f("ix_expenses_workspace_id_expense_date"),
+        "expenses",
+        ["workspace_id", "expense_date"],
+        unique=False,
+    )
+    op.create_table(
+        "form_fields",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "label", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("options", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("required", sa.Boolean(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_form_fields_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_form_fields_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_form_fields")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_form_fields_workspace_id_id")),
+    )
+    op.create_index(op.f("ix_form_fields_event_id"), "form_fields", ["event_id"], unique=False)
+    op.create_table(
+        "microsites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column("cover_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "description",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("language", sa.String(length=32), nullable=False),
+        sa.Column("published", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "cover_id"],
+            ["media.workspace_id", "media.id"],
+            name=op.f("fk_microsites_workspace_id_cover_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_microsites_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "logo_id"],
+            ["media.workspace_id", "media.id"],
+            name=op.f("fk_microsites_workspace_id_logo_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_microsites_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_microsites")),
+        sa.UniqueConstraint("event_id", name=op.f("uq_microsites_event_id")),
+        sa.UniqueConstraint("slug", name=op.f("uq_microsites_slug")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_microsites_workspace_id_id")),
+    )
+    op.create_table(
+        "quotations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column(
+            "lines", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("subtotal", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("vat_total", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("total", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("submitted_by_id", sa.Uuid(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "client_id"],
+            ["contacts.workspace_id", "contacts.id"],
+            name=op.f("fk_quotations_workspace_id_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by_id"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_quotations_workspace_id_created_by_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_quotations_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_quotations_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotations")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_quotations_workspace_id_id")),
+        sa.UniqueConstraint(
+            "workspace_id", "number", name=op.f("uq_quotations_workspace_id_number")
+        ),
+    )
+    op.create_index(op.f("ix_quotations_client_id"), "quotations", ["client_id"], unique=False)
+    op.create_index(op.f("ix_quotations_event_id"), "quotations", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_quotations_workspace_id_created_at_id"),
+        "quotations",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("requires_approval", sa.Boolean(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_by_id", sa.Uuid(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "assignee_id"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_tasks_workspace_id_assignee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_tasks_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_tasks_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_tasks_workspace_id_id")),
+    )
+    op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_tasks_event_id"), "tasks", ["event_id"], unique=False)
+    op.create_table(
+        "ticket_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("sold", sa.Integer(), nullable=False),
+        sa.Column("sales_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sales_end", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("sold >= 0", name=op.f("ck_ticket_types_sold_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_ticket_types_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_ticket_types_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_types")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_ticket_types_workspace_id_id")),
+    )
+    op.create_index(op.f("ix_ticket_types_event_id"), "ticket_types", ["event_id"], unique=False)
+    op.create_table(
+        "guests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_type_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("language", sa.String(length=32), nullable=True),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("qr_token", sa.Text(), nullable=False),
+        sa.Column("ticket_token", sa.Text(), nullable=False),
+        sa.Column("payment_due", sa.Boolean(), nullable=False),
+        sa.Column("opted_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_in_by", sa.Uuid(), nullable=True),
+        sa.Column("checked_in_device_name", sa.Text(), nullable=True),
+        sa.Column("badge_printed", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "contact_id"],
+            ["contacts.workspace_id", "contacts.id"],
+            name=op.f("fk_guests_workspace_id_contact_id"),
+            ondelete="SET NULL (contact_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_guests_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "ticket_type_id"],
+            ["ticket_types.workspace_id", "ticket_types.id"],
+            name=op.f("fk_guests_workspace_id_ticket_type_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_guests_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guests")),
+        sa.UniqueConstraint("qr_token", name=op.f("uq_guests_qr_token")),
+        sa.UniqueConstraint("ticket_token", name=op.f("uq_guests_ticket_token")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_guests_workspace_id_id")),
+    )
+    op.create_index(
+        op.f("ix_guests_event_id_revision_id"),
+        "guests",
+        ["event_id", "revision", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_guests_event_id_search_text_id"),
+        "guests",
+        ["event_id", "search_text", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_guests_search_text",
+        "guests",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("quotation_id", sa.Uuid(), nullable=True),
+        sa.Column("original_invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("issue_date", sa.Date(), nullable=False),
+        sa.Column("supply_date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "seller", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "buyer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "lines", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("subtotal", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("vat_total", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("total", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("amount_paid", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("amount_credited", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "client_id"],
+            ["contacts.workspace_id", "contacts.id"],
+            name=op.f("fk_invoices_workspace_id_client_id"),
+            ondelete="SET NULL (client_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_invoices_workspace_id_event_id"),
+            ondelete="SET NULL (event_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "original_invoice_id"],
+            ["invoices.workspace_id", "invoices.id"],
+            name=op.f("fk_invoices_workspace_id_original_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "quotation_id"],
+            ["quotations.workspace_id", "quotations.id"],
+            name=op.f("fk_invoices_workspace_id_quotation_id"),
+            ondelete="SET NULL (quotation_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_invoices_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("quotation_id", name=op.f("uq_invoices_quotation_id")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_invoices_workspace_id_id")),
+        sa.UniqueConstraint("workspace_id", "number", name=op.f("uq_invoices_workspace_id_number")),
+    )
+    op.create_index(op.f("ix_invoices_client_id"), "invoices", ["client_id"], unique=False)
+    op.create_index(op.f("ix_invoices_event_id"), "invoices", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_workspace_id_issued_at_id"),
+        "invoices",
+        ["workspace_id", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("method", sa.String(length=32), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "invoice_id"],
+            ["invoices.workspace_id", "invoices.id"],
+            name=op.f("fk_payments_workspace_id_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_payments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_payments_workspace_id_id")),
+    )
+    op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_workspace_id_paid_at"),
+        "payments",
+        ["workspace_id", "paid_at"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("payments")
+    op.drop_table("invoices")
+    op.drop_table("guests")
+    op.drop_table("ticket_types")
+    op.drop_table("tasks")
+    op.drop_table("quotations")
+    op.drop_table("microsites")
+    op.drop_table("form_fields")
+    op.drop_table("expenses")
+    op.drop_table("media")
+    op.drop_table("events")
+    op.drop_table("user_sessions")
+    op.drop_table("stored_responses")
+    op.drop_table("outgoing_emails")
+    op.drop_table("members")
+    op.drop_table("contacts")
+    op.drop_table("workspaces")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")

@@ -1,0 +1,62 @@
+import secrets
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tarhab.core.database import Base, JsonObject
+from tarhab.core.i18n import Language
+from tarhab.core.search import build_search_index
+from tarhab.core.tenancy import WorkspaceScoped, build_reference
+
+
+class GuestStatus(StrEnum):
+    REGISTERED = "registered"
+    CANCELLED = "cancelled"
+
+
+def generate_token() -> str:
+    """Return 128 random bits as URL-safe text."""
+    return secrets.token_urlsafe(16)
+
+
+class Guest(WorkspaceScoped, Base):
+    __tablename__ = "guests"
+    __table_args__ = (
+        build_reference("event_id", "events", "CASCADE"),
+        build_reference("ticket_type_id", "ticket_types"),
+        build_reference("contact_id", "contacts", "SET NULL"),
+        Index(None, "event_id", "revision", "id"),
+        Index(None, "event_id", "search_text", "id"),
+        build_search_index(__tablename__),
+    )
+
+    event_id: Mapped[UUID]
+    ticket_type_id: Mapped[UUID]
+    contact_id: Mapped[UUID | None]
+    name: Mapped[str]
+    email: Mapped[str | None]
+    phone: Mapped[str | None]
+    # The language of the guest's ticket and emails; None means the microsite's.
+    language: Mapped[Language | None]
+    # Form field id to text, or to a boolean for a checkbox.
+    answers: Mapped[JsonObject] = mapped_column(default=dict)
+    status: Mapped[GuestStatus] = mapped_column(default=GuestStatus.REGISTERED)
+    qr_token: Mapped[str] = mapped_column(unique=True, default=generate_token)
+    # Opens the ticket page. It differs from `qr_token`, so a photographed badge opens nothing.
+    ticket_token: Mapped[str] = mapped_column(unique=True, default=generate_token)
+    # Set for a paid ticket until its payment is recorded.
+    payment_due: Mapped[bool] = mapped_column(default=False)
+    opted_out_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
+    checked_in_at: Mapped[datetime | None]
+    # The member and the phone of the earliest scan.
+    checked_in_by: Mapped[UUID | None]
+    checked_in_device_name: Mapped[str | None]
+    badge_printed: Mapped[bool] = mapped_column(default=False)
+    # The event's `guest_revision` at this guest's last change; phones sync by it.
+    revision: Mapped[int]
+    # Starts with the normalized name, so it is also the sort key.
+    search_text: Mapped[str]

@@ -1,0 +1,36 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tarhab.approvals.models import Approvable
+from tarhab.core.database import Base
+from tarhab.core.tenancy import WorkspaceScoped, build_reference
+
+
+class TaskStatus(StrEnum):
+    TODO = "todo"
+    IN_PROGRESS = "in_progress"
+    AWAITING_APPROVAL = "awaiting_approval"
+    DONE = "done"
+    REJECTED = "rejected"
+
+
+class Task(Approvable, WorkspaceScoped, Base):
+    __tablename__ = "tasks"
+    __table_args__ = (
+        build_reference("event_id", "events", "CASCADE"),
+        build_reference("assignee_id", "members"),
+        Index(None, "event_id"),
+        Index(None, "assignee_id"),
+    )
+
+    event_id: Mapped[UUID]
+    assignee_id: Mapped[UUID]
+    title: Mapped[str]
+    due_at: Mapped[datetime | None]
+    requires_approval: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.TODO)
+    completed_at: Mapped[datetime | None]

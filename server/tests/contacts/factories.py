@@ -1,0 +1,6 @@
+def build_contact(**overrides):
+    return {"kind": "client", "name": "Sara Al-Dossari", **overrides}
+
+
+def create_contact(api, **overrides):
+    return api.post("/contacts", build_contact(**overrides))

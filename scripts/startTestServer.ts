@@ -9,7 +9,11 @@ import {
 } from './serverEnvironment';
 
 const portBase = readPortBase();
-const env = { ...getPortEnvironment(portBase), DATABASE_URL: getTestDatabaseUrl(portBase) };
+const env = {
+  ...getPortEnvironment(portBase),
+  DATABASE_URL: getTestDatabaseUrl(portBase),
+  DEV_HOST: '127.0.0.1',
+};
 
 concurrently([{ command: `${DEV_SERVER_COMMAND} --reset`, env }], { raw: true }).result.catch(
   () => {

@@ -32,6 +32,8 @@ export default function DevMenu({ environment }: Props) {
             style={styles.menu}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
+            // The menu is in English. `dir` is a react-native-web prop.
+            {...{ dir: 'ltr' }}
           >
             <MenuButton label="Close dev menu" onPress={closeMenu} />
             <SignInSection environment={environment} />

@@ -68,7 +68,7 @@ export async function createOwner(fields: Partial<WorkspaceFields> = {}): Promis
   return new Account(user.email, token);
 }
 
-/** A new session of a seeded user. Other tests share the seeded data, so only read it. */
+/** A new session of a seeded user. Other tests share the seeded records, so leave them unchanged. */
 export async function signInAsSeeded(role: SeededRole): Promise<Account> {
   let token = '';
   // A parallel worker that asks for a code for the same email invalidates this worker's code.

@@ -1,0 +1,42 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { configureHttpClient } from '../api/httpClient';
+import { connectQueryManagers } from '../api/queryClient';
+import { expireSession, restoreSession } from '../api/session';
+import { initializeI18n } from '../locales';
+import type { Services } from '../services/Services';
+import { usePendingChangesStore } from '../stores/pendingChangesStore';
+import { selectLanguage, usePreferencesStore } from '../stores/preferencesStore';
+import { fontAssets } from '../theme';
+
+async function startApp(services: Services, apiUrl: string): Promise<void> {
+  const { crashReporter, layoutDirection, network } = services;
+  connectQueryManagers(network);
+  configureHttpClient(apiUrl, (error) => {
+    expireSession(services, error).catch(crashReporter.recordError);
+  });
+  await Promise.all([
+    usePreferencesStore.persist.rehydrate(),
+    usePendingChangesStore.persist.rehydrate(),
+    // An unreadable keychain leads to the sign-in screen.
+    restoreSession(services).catch(crashReporter.recordError),
+  ]);
+  const language = selectLanguage(usePreferencesStore.getState());
+  await initializeI18n(language);
+  await layoutDirection.setRtl(language === 'ar');
+}
+
+/** Loads the fonts, the preferences and the session from the phone. Returns true when done. */
+export function useAppStartup(services: Services, apiUrl: string): boolean {
+  const [hasFonts, fontError] = useFonts(fontAssets);
+  const [hasStarted, setHasStarted] = useState(false);
+
+  useEffect(() => {
+    startApp(services, apiUrl)
+      .catch(services.crashReporter.recordError)
+      .finally(() => setHasStarted(true));
+  }, [services, apiUrl]);
+
+  return hasStarted && (hasFonts || fontError !== null);
+}

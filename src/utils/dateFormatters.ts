@@ -54,7 +54,7 @@ export function createDateFormatters(language: keyof typeof LANGUAGE_FORMATS, t:
 
   /** `9:21 AM` */
   function formatTime(value: DateInput, timeZone?: string): string {
-    return formatDatePattern(value, 'h:mm a', timeZone);
+    return formatDatePattern(value, 'h:mm\u00a0a', timeZone);
   }
 
   /** `Today`, `Tomorrow`, `Yesterday` or `25 Jan` */

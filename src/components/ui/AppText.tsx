@@ -23,6 +23,8 @@ export default function AppText({
     center: 'center',
     end: textAlignStart === 'left' ? 'right' : 'left',
   } as const;
+  // Truncated text is clipped to its box, and the dots of a final Arabic yeh fall below the line.
+  const descenderOverflow = Math.round(typography[variant].fontSize / 4);
 
   return (
     <Text
@@ -34,6 +36,10 @@ export default function AppText({
           color: colors[color],
           textAlign: alignments[align],
           writingDirection: isRtl ? 'rtl' : 'ltr',
+        },
+        !!textProps.numberOfLines && {
+          paddingBottom: descenderOverflow,
+          marginBottom: -descenderOverflow,
         },
         style,
       ]}

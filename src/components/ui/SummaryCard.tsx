@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
 import AppText from './AppText';
 import ArchPattern from './ArchPattern';
 
-// The number of display-size characters that fit a card on a 320-point screen.
-const MAX_DISPLAY_LENGTH = 14;
+// The approximate width of a digit in the `display` variant.
+const DISPLAY_CHARACTER_WIDTH = 19;
 
 type Props = { label?: string; value?: string; children?: ReactNode };
 
 /** The one `brand` card of a screen. Text inside it uses `onBrand` and `onBrandSecondary`. */
 export default function SummaryCard({ label, value, children }: Props) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsDisplaySize =
+    (value?.length ?? 0) * DISPLAY_CHARACTER_WIDTH * fontScale <= width - 4 * spacing.lg;
 
   return (
     <View style={styles.card}>
@@ -23,7 +26,7 @@ export default function SummaryCard({ label, value, children }: Props) {
             {label}
           </AppText>
           <AppText
-            variant={value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+            variant={fitsDisplaySize ? 'display' : 'title'}
             color="onBrand"
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -4,6 +4,7 @@ from pathlib import Path
 
 from flask import Blueprint as FlaskBlueprint
 from flask import Flask
+from flask.json.provider import DefaultJSONProvider
 from flask_compress import Compress
 from flask_cors import CORS
 from flask_migrate import Migrate
@@ -22,6 +23,11 @@ from tarhab.core.request_hooks import register_request_hooks
 
 _MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 _MAX_BODY_BYTES = 1024 * 1024
+
+
+class _JsonProvider(DefaultJSONProvider):
+    ensure_ascii = False
+    sort_keys = False
 
 
 def create_app(settings: Settings) -> Flask:
@@ -62,8 +68,7 @@ def _configure_app(app: Flask, settings: Settings) -> None:
         COMPRESS_LEVEL=4,
         COMPRESS_STREAMS=False,
     )
-    app.json.ensure_ascii = False  # type: ignore[attr-defined]
-    app.json.sort_keys = False  # type: ignore[attr-defined]
+    app.json = _JsonProvider(app)
     if settings.proxy_count:
         app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
             app.wsgi_app, x_for=settings.proxy_count, x_proto=settings.proxy_count

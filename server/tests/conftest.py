@@ -56,6 +56,16 @@ def app(migrated_app):
 
 
 @pytest.fixture
+def override_settings(app, monkeypatch):
+    """Change settings for one test: `override_settings(smtp_port=1)`."""
+
+    def apply_changes(**changes):
+        monkeypatch.setitem(app.config, "SETTINGS", replace(app.config["SETTINGS"], **changes))
+
+    return apply_changes
+
+
+@pytest.fixture
 def mailbox(app):
     return mail_stub.mailbox
 

@@ -4,8 +4,9 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
-from flask import Flask, request
-from flask_smorest import Api
+from flask import Flask, Request, abort, request
+from flask_smorest import Api, Blueprint
+from marshmallow import Schema, missing
 
 from tarhab.core.error_handlers import ErrorSchema
 from tarhab.core.fields import DecimalString
@@ -18,6 +19,19 @@ _MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 class _Api(Api):
     ERROR_SCHEMA = ErrorSchema
+
+
+@Blueprint.ARGUMENTS_PARSER.location_loader("json")
+def _load_json_body(http_request: Request, _schema: Schema) -> Any:
+    """Replace the default loader, which ignores a body that is not declared as JSON."""
+    if not http_request.get_data():
+        return missing
+    if not http_request.is_json:
+        abort(400)
+    try:
+        return http_request.get_json()
+    except RecursionError:
+        abort(400)
 
 
 def create_api(app: Flask) -> Api:

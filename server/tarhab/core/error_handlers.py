@@ -36,7 +36,9 @@ def _iterate_messages(messages: Any, path: tuple[str, ...]) -> Iterator[tuple[st
     elif isinstance(messages, list):
         yield from _iterate_messages(messages[0], path)
     else:
-        yield ".".join(path) or "body", _translate_library_message(str(messages))
+        # An unknown field's name comes from the client, and may not be encodable.
+        name = ".".join(path).encode(errors="replace").decode()
+        yield name or "body", _translate_library_message(str(messages))
 
 
 def _translate_library_message(message: str) -> str:

@@ -25,12 +25,12 @@ _VAT_PERCENTAGES = {
 
 # The business center of each large country that has several time zones.
 _MAIN_TIMEZONES = {
-    "AR": "America/Buenos_Aires", "AU": "Australia/Sydney", "BR": "America/Sao_Paulo",
+    "AR": "America/Argentina/Buenos_Aires", "AU": "Australia/Sydney", "BR": "America/Sao_Paulo",
     "CA": "America/Toronto", "CL": "America/Santiago", "CN": "Asia/Shanghai",
     "CY": "Asia/Nicosia", "DE": "Europe/Berlin", "EC": "America/Guayaquil",
     "ES": "Europe/Madrid", "ID": "Asia/Jakarta", "KZ": "Asia/Almaty",
     "MX": "America/Mexico_City", "MY": "Asia/Kuala_Lumpur", "NZ": "Pacific/Auckland",
-    "PT": "Europe/Lisbon", "RU": "Europe/Moscow", "UA": "Europe/Kiev",
+    "PT": "Europe/Lisbon", "RU": "Europe/Moscow", "UA": "Europe/Kyiv",
     "US": "America/New_York", "UZ": "Asia/Tashkent",
 }  # fmt: skip
 

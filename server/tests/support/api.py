@@ -71,7 +71,7 @@ class Api:
 
 def _read_body(response):
     assert response.status_code < 300, f"{response.status_code} {response.text}"
-    return response.json
+    return response.json if response.data else None
 
 
 def create_user(app, email=None):

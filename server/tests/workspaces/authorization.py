@@ -13,6 +13,6 @@ OPERATIONS = {
         body=lambda ids: {"name": "New Co", "country": "AE", "currency": "AED", "locale": "ar"},
     ),
     "GET /workspace": Operation(ALL_ROLES),
-    "PATCH /workspace": Operation(OWNERS, body=lambda ids: {"name": "Renamed"}),
+    "PATCH /workspace": Operation(OWNERS, body=lambda ids: {"logoId": ids["logo_id"]}),
     "GET /members": Operation(ALL_ROLES),
 }

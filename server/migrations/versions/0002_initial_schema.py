@@ -516,6 +516,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("company", sa.Text(), nullable=True),
         sa.Column("language", sa.String(length=32), nullable=True),
         sa.Column(
             "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
@@ -559,6 +560,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("qr_token", name=op.f("uq_guests_qr_token")),
         sa.UniqueConstraint("ticket_token", name=op.f("uq_guests_ticket_token")),
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_guests_workspace_id_id")),
+    )
+    op.create_index(
+        op.f("ix_guests_contact_id"),
+        "guests",
+        ["contact_id"],
+        unique=False,
+        postgresql_where=sa.text("contact_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_guests_event_id_revision_id"),

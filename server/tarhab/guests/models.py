@@ -3,13 +3,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tarhab.core.database import Base, JsonObject
 from tarhab.core.i18n import Language
 from tarhab.core.search import build_search_index
 from tarhab.core.tenancy import WorkspaceScoped, build_reference
+
+MAX_NAME_LENGTH = 120
 
 
 class GuestStatus(StrEnum):
@@ -30,6 +32,7 @@ class Guest(WorkspaceScoped, Base):
         build_reference("contact_id", "contacts", "SET NULL"),
         Index(None, "event_id", "revision", "id"),
         Index(None, "event_id", "search_text", "id"),
+        Index(None, "contact_id", postgresql_where=column("contact_id").is_not(None)),
         build_search_index(__tablename__),
     )
 
@@ -39,6 +42,8 @@ class Guest(WorkspaceScoped, Base):
     name: Mapped[str]
     email: Mapped[str | None]
     phone: Mapped[str | None]
+    # Shown under the name on the badge.
+    company: Mapped[str | None]
     # The language of the guest's ticket and emails; None means the microsite's.
     language: Mapped[Language | None]
     # Form field id to text, or to a boolean for a checkbox.

@@ -1,0 +1,104 @@
+"""Changes to one guest. They keep seats, counters, the sync revision and search text in step."""
+
+from uuid import UUID
+
+from flask_babel import gettext as _
+from sqlalchemy import select
+
+from tarhab.core.database import db
+from tarhab.core.errors import NotFoundError, RuleError
+from tarhab.core.records import Values, assign_values, get_record, insert_record, lock_record
+from tarhab.core.search import build_search_text
+from tarhab.events.models import Event
+from tarhab.guests.company import find_company_answer
+from tarhab.guests.models import Guest, GuestStatus
+from tarhab.guests.revisions import advance_guest_revision
+from tarhab.guests.seats import lock_ticket_type, release_seat, reserve_seats, transfer_seat
+
+
+def get_guest(guest_id: UUID) -> Guest:
+    guest = get_record(Guest, guest_id)
+    if guest.erased_at:
+        raise NotFoundError()
+    return guest
+
+
+def lock_guest(guest_id: UUID) -> tuple[Event, Guest]:
+    """Lock the guest's event, which guards all of its guests, and load both afresh."""
+    event_id = db.session.scalar(select(Guest.event_id).where(Guest.id == guest_id))
+    if event_id is None:
+        raise NotFoundError()
+    event = lock_record(Event, event_id)
+    guest = lock_record(Guest, guest_id)
+    if guest.erased_at:
+        raise NotFoundError()
+    return event, guest
+
+
+def add_guest(event: Event, values: Values) -> Guest:
+    """Register a guest of the locked `event` from validated `values`; only `name` is required.
+
+    Raises `RuleError` with the code `sold_out`, `event_full` or `event_cancelled`.
+    """
+    ticket_type = lock_ticket_type(event, values.get("ticket_type_id"))
+    reserve_seats(event, ticket_type)
+    guest = Guest(event_id=event.id, payment_due=ticket_type.price > 0)
+    _apply_values(event, guest, {**values, "ticket_type_id": ticket_type.id})
+    return insert_record(guest)
+
+
+def update_guest(event: Event, guest: Guest, values: Values) -> None:
+    """Apply validated `values` to `guest`. `event` and `guest` come from `lock_guest`."""
+    if values.get("ticket_type_id", guest.ticket_type_id) != guest.ticket_type_id:
+        _change_ticket_type(event, guest, values["ticket_type_id"])
+    _apply_values(event, guest, values)
+
+
+def cancel_guest(guest_id: UUID) -> Guest:
+    """Free the guest's seat. Cancelling again changes nothing."""
+    event, guest = lock_guest(guest_id)
+    if guest.status == GuestStatus.CANCELLED:
+        return guest
+    if guest.checked_in_at:
+        raise RuleError("guest_checked_in", _("This guest has checked in. Undo that first."))
+    release_seat(event, lock_ticket_type(event, guest.ticket_type_id))
+    guest.status = GuestStatus.CANCELLED
+    guest.revision = advance_guest_revision(event)
+    return guest
+
+
+def restore_guest(guest_id: UUID) -> Guest:
+    """Give a cancelled guest a seat again, if one is free. The same QR code works again."""
+    event, guest = lock_guest(guest_id)
+    if guest.status == GuestStatus.REGISTERED:
+        return guest
+    reserve_seats(event, lock_ticket_type(event, guest.ticket_type_id))
+    guest.status = GuestStatus.REGISTERED
+    guest.revision = advance_guest_revision(event)
+    return guest
+
+
+def build_guest_search_text(
+    name: str, email: str | None, phone: str | None, company: str | None
+) -> str:
+    return build_search_text(name, company, email, phone=phone)
+
+
+def _change_ticket_type(event: Event, guest: Guest, ticket_type_id: UUID) -> None:
+    source = lock_ticket_type(event, guest.ticket_type_id)
+    target = lock_ticket_type(event, ticket_type_id)
+    if target.price != source.price:
+        if source.price > 0 and not guest.payment_due:
+            message = _("This ticket is paid, so it can only change to one of the same price.")
+            raise RuleError("ticket_paid", message, field="ticketTypeId")
+        guest.payment_due = target.price > 0
+    if guest.status == GuestStatus.REGISTERED:
+        transfer_seat(source, target)
+
+
+def _apply_values(event: Event, guest: Guest, values: Values) -> None:
+    company = find_company_answer(values.get("answers", {}))
+    assign_values(guest, values)
+    guest.company = company or guest.company
+    guest.search_text = build_guest_search_text(guest.name, guest.email, guest.phone, guest.company)
+    guest.revision = advance_guest_revision(event)

@@ -1,0 +1,41 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+
+from tarhab.core.pagination import Page, fetch_page
+from tarhab.core.records import Values, get_record
+from tarhab.core.search import build_search_filter
+from tarhab.events.models import Event
+from tarhab.guests.models import Guest, GuestStatus
+
+
+class GuestFilter(StrEnum):
+    REGISTERED = "registered"
+    CHECKED_IN = "checked_in"
+    NOT_CHECKED_IN = "not_checked_in"
+    CANCELLED = "cancelled"
+
+
+_IS_REGISTERED = Guest.status == GuestStatus.REGISTERED
+_STATUS_CONDITIONS = {
+    GuestFilter.REGISTERED: _IS_REGISTERED,
+    GuestFilter.CHECKED_IN: and_(_IS_REGISTERED, Guest.checked_in_at.is_not(None)),
+    GuestFilter.NOT_CHECKED_IN: and_(_IS_REGISTERED, Guest.checked_in_at.is_(None)),
+    GuestFilter.CANCELLED: Guest.status == GuestStatus.CANCELLED,
+}
+
+
+def build_event_guest_filter(event_id: UUID) -> ColumnElement[bool]:
+    """Match the guests of `event_id`, without the tombstones of erased ones."""
+    return and_(Guest.event_id == event_id, Guest.erased_at.is_(None))
+
+
+def list_guests(event_id: UUID, query: Values) -> Page[Guest]:
+    get_record(Event, event_id)
+    statement = select(Guest).where(build_event_guest_filter(event_id))
+    if "status" in query:
+        statement = statement.where(_STATUS_CONDITIONS[query["status"]])
+    if query.get("search"):
+        statement = statement.where(build_search_filter(Guest.search_text, query["search"]))
+    return fetch_page(statement, [Guest.search_text, Guest.id], query)

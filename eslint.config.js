@@ -32,7 +32,8 @@ const DEVICE_APIS = {
 function createLayerRules(directories, layerIndex) {
   const higherDirectories = LAYERS.slice(0, layerIndex).flat();
   const upwardImports = higherDirectories.map((directory) => ({
-    regex: `^(\\.\\./)+${directory}(/|$)`,
+    // The generated API types hold no code, so they belong to no layer.
+    regex: `^(\\.\\./)+${directory}(?!/generated/)(/|$)`,
     // Screens and components are typed by the routes that they open.
     allowTypeImports: directory === 'navigation',
     message: `src/${directory} is in a higher layer than this file.`,

@@ -1,5 +1,5 @@
 /** Runs the dev server on a freshly seeded database of the port block's own. */
-import { concurrently } from 'concurrently';
+import { spawnSync } from 'node:child_process';
 
 import {
   DEV_SERVER_COMMAND,
@@ -9,14 +9,17 @@ import {
 } from './serverEnvironment';
 
 const portBase = readPortBase();
-const env = {
-  ...getPortEnvironment(portBase),
-  DATABASE_URL: getTestDatabaseUrl(portBase),
-  DEV_HOST: '127.0.0.1',
-};
 
-concurrently([{ command: `${DEV_SERVER_COMMAND} --reset`, env }], { raw: true }).result.catch(
-  () => {
-    process.exitCode = 1;
+const { status } = spawnSync(`${DEV_SERVER_COMMAND} --reset`, {
+  shell: true,
+  stdio: 'inherit',
+  env: {
+    LOG_LEVEL: 'WARNING',
+    ...process.env,
+    ...getPortEnvironment(portBase),
+    DATABASE_URL: getTestDatabaseUrl(portBase),
+    DEV_HOST: '127.0.0.1',
   },
-);
+});
+
+process.exitCode = status ?? 1;

@@ -15,7 +15,7 @@ export function groupPhoneDigits(phone: string): string {
   return pattern?.exec(phone)?.slice(1).join(' ') ?? phone;
 }
 
-/** Formats an E.164 number for display. It reads left-to-right inside Arabic text. */
+/** Formats an E.164 number for display. It stays on one line, left-to-right in Arabic text. */
 export function formatPhone(phone: string): string {
-  return isolateLtr(groupPhoneDigits(phone));
+  return isolateLtr(groupPhoneDigits(phone).replace(/ /g, '\u00a0'));
 }

@@ -1,6 +1,6 @@
 import { useContext, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -65,11 +65,11 @@ export default function Sheet({
     >
       <OverlayHost hostId={hostId}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
+          {/* Not a Pressable, which would take the sheet's initial focus. */}
+          <View
             style={layoutStyles.fill}
-            onPress={() => onClose()}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose()}
           />
         </Animated.View>
         <KeyboardAvoidingView

@@ -22,6 +22,11 @@ export default function TabHeader({ title, eyebrow, actions }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  header: {
+    minHeight: 64,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   titles: { flex: 1, alignItems: 'flex-start' },
 });

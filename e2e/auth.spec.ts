@@ -85,7 +85,7 @@ test('signing out revokes the session on the server', async ({ owner, openPhone 
 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByText('Sign in or start free')).toBeVisible();
   await expect(owner.get('/me')).rejects.toThrow('401');

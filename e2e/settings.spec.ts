@@ -9,7 +9,7 @@ test('an owner saves the legal details', async ({ owner, openPhone }) => {
   await page.getByLabel('VAT number').fill('٣١٠١٢٢٣٩٣٥٠٠٠٠٣');
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByText('Name, VAT number and address on invoices')).toBeVisible();
+  await expect(page.getByText('Shown on quotations and invoices')).toBeVisible();
   expect(await owner.get<Schemas['Workspace']>('/workspace')).toMatchObject({
     legalName: 'شركة ليالي نجد',
     vatNumber: '310122393500003',

@@ -12,9 +12,10 @@ export function useSessionRefresh() {
   const tokenFingerprint = useSessionStore((state) => state.tokenFingerprint);
   return useQuery({
     queryKey: ['session', tokenFingerprint],
-    queryFn: () => refreshSession(services).then(() => null),
+    queryFn: ({ signal }) => refreshSession(services, signal).then(() => null),
     enabled: tokenFingerprint !== null,
     meta: { isPersisted: false },
+    notifyOnChangeProps: ['error'],
   });
 }
 

@@ -136,7 +136,7 @@ export function useApiList<Path extends GetPath>(
   };
 }
 
-/** Returns a function that finds a record in the loaded pages of the list at `url`. */
+/** Returns a function that finds the record `id` in the loaded pages of the list at `url`. */
 export function useCachedListItem<Item extends { id: string }>(url: GetPath, id?: string) {
   const queryClient = useQueryClient();
   return (): Item | undefined =>

@@ -51,10 +51,13 @@ export async function startSession(services: SessionServices, token: string): Pr
 }
 
 /** Reloads the user and the workspace, and erases the data of workspaces that the user has left. */
-export async function refreshSession(services: SessionServices): Promise<void> {
+export async function refreshSession(
+  services: SessionServices,
+  signal?: AbortSignal,
+): Promise<void> {
   const { token } = useSessionStore.getState();
-  const user = await sendRequest('get', '/me');
-  const workspace = user.member ? await sendRequest('get', '/workspace') : null;
+  const user = await sendRequest('get', '/me', { signal });
+  const workspace = user.member ? await sendRequest('get', '/workspace', { signal }) : null;
   if (token !== useSessionStore.getState().token) {
     return;
   }

@@ -66,7 +66,7 @@ export default function CodeInput({ label, value, error, onChange }: Props) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: { gap: spacing.sm },
+  field: { gap: spacing.sm, marginVertical: spacing.md },
   boxes: { flexDirection: 'row', gap: spacing.sm },
   // A code reads left to right in Arabic too.
   reversedBoxes: { flexDirection: 'row-reverse' },

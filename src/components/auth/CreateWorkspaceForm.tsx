@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,11 @@ export default function CreateWorkspaceForm({ regions, isFirstWorkspace }: Props
 
   const findCountry = (code?: string | null) =>
     regions.countries.find((item) => item.code === code);
-  const defaultCountry = findCountry(getLocales()[0]?.regionCode) ?? findCountry(SAUDI_ARABIA);
+  // The time zone comes first, because many phones keep the region of their English locale.
+  const defaultCountry =
+    regions.countries.find(({ timezone }) => timezone === getCalendars()[0]?.timeZone) ??
+    findCountry(getLocales()[0]?.regionCode) ??
+    findCountry(SAUDI_ARABIA);
   const form = useForm({
     resolver: zodResolver(workspaceSchema),
     defaultValues: {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useVerifyCode } from '../../api/accounts';
 import CodeInput, { CODE_LENGTH } from '../../components/auth/CodeInput';
@@ -50,9 +51,10 @@ export default function VerifyCodeScreen({ route }: RootScreenProps<'VerifyCode'
       <AppText role="heading" variant="title">
         {t('auth.code.title')}
       </AppText>
-      <AppText color="textSecondary">
-        {t('auth.code.instructions', { email: isolateLtr(email) })}
-      </AppText>
+      <View>
+        <AppText color="textSecondary">{t('auth.code.instructions')}</AppText>
+        <AppText variant="bodyStrong">{isolateLtr(email)}</AppText>
+      </View>
       <CodeInput
         label={t('auth.code.label')}
         value={code}

@@ -20,11 +20,11 @@ export default function EventTabStrip({ state, descriptors, navigation }: Bottom
   const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
-  const [scrollOffset, setScrollOffset] = useState<number | null>(null);
+  const [scrollOffset, setScrollOffset] = useState(0);
 
   const maxOffset = Math.max(0, contentWidth - viewportWidth);
   const focusedCenter = tabCenters[state.routes[state.index]?.key ?? ''];
-  const startOverflow = scrollOffset === null ? 0 : isRtl ? maxOffset - scrollOffset : scrollOffset;
+  const startOverflow = isRtl ? maxOffset - scrollOffset : scrollOffset;
 
   const hasScrolledRef = useRef(false);
   useEffect(() => {

@@ -1,0 +1,87 @@
+import pytest
+
+from tests.events.factories import create_event
+from tests.support.api import Api, add_member
+from tests.support.concurrency import run_concurrently
+
+
+def create_assigned_task(owner, assignee):
+    path = f"/events/{create_event(owner)['id']}/tasks"
+    return owner.post(path, {"title": "Print badges", "assigneeId": assignee.member_id})
+
+
+def count_open_tasks(owner):
+    return {member["id"]: member["openTaskCount"] for member in owner.get("/team")["members"]}
+
+
+def test_a_new_role_applies_at_once(owner, staff):
+    owner.patch(f"/members/{staff.member_id}", {"role": "manager"})
+
+    assert staff.get("/me")["member"]["role"] == "manager"
+
+
+def test_a_removed_member_loses_access_at_once(owner, staff):
+    owner.delete(f"/members/{staff.member_id}")
+
+    assert staff.send("GET", "/events").json["code"] == "membership_revoked"
+
+
+def test_open_tasks_of_a_removed_member_go_to_the_chosen_member(owner, manager, staff):
+    create_assigned_task(owner, staff)
+
+    owner.delete(f"/members/{staff.member_id}?reassignTo={manager.member_id}")
+
+    assert count_open_tasks(owner) == {owner.member_id: 0, manager.member_id: 1}
+
+
+def test_open_tasks_of_a_leaving_member_go_to_the_owner(owner, staff):
+    create_assigned_task(owner, staff)
+
+    staff.post("/workspace/leave")
+
+    assert count_open_tasks(owner) == {owner.member_id: 1}
+
+
+def test_a_leaving_member_stays_signed_in(app, staff):
+    token = staff.post("/workspace/leave")["token"]
+
+    assert Api(app, token).get("/me")["memberships"] == []
+
+
+def test_open_invitations_of_a_removed_owner_are_revoked(owner):
+    second_owner = add_member(owner, "owner")
+    second_owner.post("/invitations", {"email": "friend@example.com", "role": "owner"})
+
+    owner.delete(f"/members/{second_owner.member_id}")
+
+    assert owner.get("/team")["invitations"] == []
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PATCH", "/members/{}", {"role": "manager"}),
+        ("DELETE", "/members/{}", None),
+        ("POST", "/workspace/leave", None),
+    ],
+)
+def test_the_last_owner_stays_an_owner(owner, manager, method, path, body):
+    assert owner.send(method, path.format(owner.member_id), body).json["code"] == "last_owner"
+
+
+def test_two_owners_leaving_at_once_leave_one(owner):
+    owners = [owner, add_member(owner, "owner")]
+
+    responses = run_concurrently(
+        [lambda api=api: api.send("POST", "/workspace/leave") for api in owners]
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_transferring_ownership_swaps_the_roles(owner, manager):
+    path = f"/workspaces/{owner.get('/workspace')['id']}/transfer-ownership"
+
+    owner.post(path, {"memberId": manager.member_id})
+
+    assert [api.get("/me")["member"]["role"] for api in (owner, manager)] == ["manager", "owner"]

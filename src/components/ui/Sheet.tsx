@@ -64,19 +64,19 @@ export default function Sheet({
       onRequestClose={() => (confirmation ? resolveConfirmation(false) : onClose())}
     >
       <OverlayHost hostId={hostId}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-          {/* Not a Pressable, which would take the sheet's initial focus. */}
-          <View
-            style={layoutStyles.fill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={() => onClose()}
-          />
-        </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
         >
+          <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+            {/* Not a Pressable, which would take the sheet's initial focus. */}
+            <View
+              style={layoutStyles.fill}
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={() => onClose()}
+            />
+          </Animated.View>
           <Animated.View
             onAccessibilityEscape={onClose}
             style={[
@@ -129,7 +129,7 @@ export default function Sheet({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopStartRadius: radius.sheet,

@@ -9,6 +9,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tarhab.core.database import Base, JsonObject
 from tarhab.core.tenancy import WorkspaceScoped, build_reference
 
+MAX_TICKET_TYPE_COUNT = 50
+MAX_FORM_FIELD_COUNT = 50
+
 
 class TicketType(WorkspaceScoped, Base):
     __tablename__ = "ticket_types"

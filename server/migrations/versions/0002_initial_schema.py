@@ -226,6 +226,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_events_client_id"), "events", ["client_id"], unique=False)
     op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("role", sa.String(length=32), nullable=False),
+        sa.Column("invited_by_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "invited_by_id"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_invitations_workspace_id_invited_by_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_invitations_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint(
+            "email", "workspace_id", name=op.f("uq_invitations_email_workspace_id")
+        ),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_invitations_workspace_id_id")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -705,6 +731,7 @@ def downgrade() -> None:
     op.drop_table("form_fields")
     op.drop_table("expenses")
     op.drop_table("media")
+    op.drop_table("invitations")
     op.drop_table("events")
     op.drop_table("user_sessions")
     op.drop_table("stored_responses")

@@ -55,7 +55,7 @@ def remove_form_field(form_field_id: UUID) -> None:
 
 
 def reorder_form_fields(event_id: UUID, ordered_ids: list[UUID]) -> None:
-    """Put `ordered_ids` first. Fields that a teammate added meanwhile keep their order after them."""
+    """Put `ordered_ids` first. Unlisted fields follow in their current order."""
     lock_record(Event, event_id)
     fields_by_id = {field.id: field for field in list_form_fields(event_id, include_removed=True)}
     if not fields_by_id.keys() >= set(ordered_ids):

@@ -1,5 +1,3 @@
-from decimal import Decimal
-
 from marshmallow import fields
 
 from tarhab.core.fields import BoundedList, Choice, Count, Instant, Money, Text
@@ -13,7 +11,7 @@ _MAX_OPTION_COUNT = 100
 
 class TicketTypeFields(InputSchema):
     name = Text(80, required=True)
-    price = Money(load_default=Decimal(0))
+    price = Money(required=True)
     quantity = Count(1, MAX_GUEST_COUNT, required=True)
     sales_start = Instant(allow_none=True)
     sales_end = Instant(allow_none=True)

@@ -9,7 +9,7 @@ RECORDS = {
 OPERATIONS = {
     "GET /events/{event_id}/ticket-types": Operation(ALL_ROLES),
     "POST /events/{event_id}/ticket-types": Operation(
-        MANAGERS, body=lambda ids: {"name": "VIP", "quantity": 5}
+        MANAGERS, body=lambda ids: {"name": "VIP", "price": "0", "quantity": 5}
     ),
     "PATCH /ticket-types/{ticket_type_id}": Operation(MANAGERS, body=lambda ids: {"name": "VIP"}),
     "DELETE /ticket-types/{ticket_type_id}": Operation(MANAGERS),

@@ -8,6 +8,8 @@ export default {
   project: ['*.{js,ts}', '{src,dev,e2e,scripts}/**/*.{ts,tsx}'],
   ignoreWorkspaces: ['dev'],
   ignoreIssues: { 'src/api/generated/**': ['types'] },
+  // app.config.ts adds this plugin only to a build with Firebase.
+  ignoreDependencies: ['expo-build-properties'],
   ignoreBinaries: ['poetry'],
   ignoreExportsUsedInFile: { interface: true, type: true },
   playwright: {

@@ -6,7 +6,7 @@ export {
   createUser,
   server,
   signInAsSeeded,
-  Account,
+  type Account,
   type Schemas,
 } from './accounts';
 export { decodeQrCode, renderPrintJob } from './documents';

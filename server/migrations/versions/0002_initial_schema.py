@@ -120,6 +120,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_members_workspace_id_id")),
     )
     op.create_table(
+        "number_counters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("prefix", sa.Text(), nullable=False),
+        sa.Column("last_value", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_number_counters_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_number_counters")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_number_counters_workspace_id_id")),
+        sa.UniqueConstraint(
+            "workspace_id", "prefix", name=op.f("uq_number_counters_workspace_id_prefix")
+        ),
+    )
+    op.create_table(
         "outgoing_emails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -413,6 +432,12 @@ def upgrade() -> None:
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=False),
+        sa.Column("payment_term_days", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
         sa.Column("number", sa.Text(), nullable=False),
         sa.Column(
             "lines", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
@@ -420,8 +445,7 @@ def upgrade() -> None:
         sa.Column("subtotal", sa.Numeric(precision=20, scale=3), nullable=False),
         sa.Column("vat_total", sa.Numeric(precision=20, scale=3), nullable=False),
         sa.Column("total", sa.Numeric(precision=20, scale=3), nullable=False),
-        sa.Column("valid_until", sa.Date(), nullable=False),
-        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
         sa.Column("submitted_by_id", sa.Uuid(), nullable=True),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("approved_by_id", sa.Uuid(), nullable=True),
@@ -620,12 +644,13 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("kind", sa.String(length=32), nullable=False),
-        sa.Column("number", sa.Text(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=True),
         sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("quotation_id", sa.Uuid(), nullable=True),
         sa.Column("original_invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("credit_reason", sa.Text(), nullable=True),
         sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("issue_date", sa.Date(), nullable=False),
         sa.Column("supply_date", sa.Date(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=False),
@@ -635,15 +660,30 @@ def upgrade() -> None:
         sa.Column(
             "buyer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("amount_paid", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("amount_credited", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("vat_credited", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
         sa.Column(
             "lines", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
         sa.Column("subtotal", sa.Numeric(precision=20, scale=3), nullable=False),
         sa.Column("vat_total", sa.Numeric(precision=20, scale=3), nullable=False),
         sa.Column("total", sa.Numeric(precision=20, scale=3), nullable=False),
-        sa.Column("amount_paid", sa.Numeric(precision=20, scale=3), nullable=False),
-        sa.Column("amount_credited", sa.Numeric(precision=20, scale=3), nullable=False),
-        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("einvoice_uuid", sa.Uuid(), nullable=True),
+        sa.Column("einvoice_hash", sa.Text(), nullable=True),
+        sa.Column("qr_base64", sa.Text(), nullable=True),
+        sa.Column("submission_status", sa.String(length=32), nullable=True),
+        sa.Column("submission_errors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.CheckConstraint(
+            "amount_credited BETWEEN 0 AND total", name=op.f("ck_invoices_credited_within_total")
+        ),
+        sa.CheckConstraint(
+            "amount_paid BETWEEN 0 AND total", name=op.f("ck_invoices_paid_within_total")
+        ),
         sa.ForeignKeyConstraint(
             ["workspace_id", "client_id"],
             ["contacts.workspace_id", "contacts.id"],
@@ -681,6 +721,17 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invoices_client_id"), "invoices", ["client_id"], unique=False)
     op.create_index(op.f("ix_invoices_event_id"), "invoices", ["event_id"], unique=False)
     op.create_index(
+        op.f("ix_invoices_original_invoice_id"), "invoices", ["original_invoice_id"], unique=False
+    )
+    op.create_index(
+        "ix_invoices_search_text",
+        "invoices",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
         op.f("ix_invoices_workspace_id_issued_at_id"),
         "invoices",
         ["workspace_id", "issued_at", "id"],
@@ -692,15 +743,22 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
         sa.Column("amount", sa.Numeric(precision=20, scale=3), nullable=False),
         sa.Column("method", sa.String(length=32), nullable=False),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("reversed_payment_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["workspace_id", "invoice_id"],
             ["invoices.workspace_id", "invoices.id"],
             name=op.f("fk_payments_workspace_id_invoice_id"),
             ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "reversed_payment_id"],
+            ["payments.workspace_id", "payments.id"],
+            name=op.f("fk_payments_workspace_id_reversed_payment_id"),
         ),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
@@ -709,13 +767,14 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("reversed_payment_id", name=op.f("uq_payments_reversed_payment_id")),
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_payments_workspace_id_id")),
     )
     op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
     op.create_index(
-        op.f("ix_payments_workspace_id_paid_at"),
+        op.f("ix_payments_workspace_id_paid_at_id"),
         "payments",
-        ["workspace_id", "paid_at"],
+        ["workspace_id", "paid_at", "id"],
         unique=False,
     )
 
@@ -736,6 +795,7 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("stored_responses")
     op.drop_table("outgoing_emails")
+    op.drop_table("number_counters")
     op.drop_table("members")
     op.drop_table("contacts")
     op.drop_table("workspaces")

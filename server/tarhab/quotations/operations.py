@@ -69,7 +69,7 @@ def duplicate_quotation(member: Member, quotation_id: UUID) -> Quotation:
 
 
 def update_quotation(quotation_id: UUID, values: Values) -> Quotation:
-    """Any real change returns the quotation to draft, without its approval or the client's answer."""
+    """A change returns the quotation to draft, without its approval or the client's answer."""
     quotation = lock_record(Quotation, quotation_id)
     resolved_values = _resolve_values(values)
     require_not_invoiced(quotation)

@@ -1,5 +1,6 @@
 """The application factory."""
 
+from datetime import timedelta
 from pathlib import Path
 
 from flask import Blueprint as FlaskBlueprint
@@ -53,6 +54,12 @@ def _configure_app(app: Flask, settings: Settings) -> None:
     app.config.update(
         SETTINGS=settings,
         SECRET_KEY=settings.secret_key,
+        # The cookie holds only the state of a single sign-on attempt.
+        SESSION_COOKIE_PATH="/auth/sso",
+        SESSION_COOKIE_SAMESITE="Lax",
+        SESSION_COOKIE_SECURE=settings.public_url.startswith("https://"),
+        # The stylesheet's URL holds a hash of its content.
+        SEND_FILE_MAX_AGE_DEFAULT=timedelta(days=365),
         MAX_CONTENT_LENGTH=_MAX_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS={

@@ -20,6 +20,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
     op.create_table(
+        "sso_grants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("challenge", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sso_grants")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_sso_grants_code_hash")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -169,6 +184,20 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_outgoing_emails_record_id"), "outgoing_emails", ["record_id"], unique=False
     )
+    op.create_table(
+        "sso_identities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sso_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sso_identities")),
+        sa.UniqueConstraint("issuer", "subject", name=op.f("uq_sso_identities_issuer_subject")),
+    )
+    op.create_index(op.f("ix_sso_identities_user_id"), "sso_identities", ["user_id"], unique=False)
     op.create_table(
         "stored_responses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -794,10 +823,12 @@ def downgrade() -> None:
     op.drop_table("events")
     op.drop_table("user_sessions")
     op.drop_table("stored_responses")
+    op.drop_table("sso_identities")
     op.drop_table("outgoing_emails")
     op.drop_table("number_counters")
     op.drop_table("members")
     op.drop_table("contacts")
     op.drop_table("workspaces")
     op.drop_table("users")
+    op.drop_table("sso_grants")
     op.drop_table("sign_in_codes")

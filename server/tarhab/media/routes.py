@@ -42,6 +42,6 @@ def download_media(media_id: UUID) -> Response:
 @require_roles(ALL_ROLES)
 def _download_private_media(media_id: UUID) -> Response:
     media = operations.get_visible_media(get_current_member(), media_id)
-    response = send_file(operations.get_media_path(media), media.content_type)
+    response = send_file(operations.get_media_path(media), media.content_type, max_age=0)
     response.cache_control.private = True
     return response

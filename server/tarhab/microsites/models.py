@@ -1,3 +1,4 @@
+import re
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -5,6 +6,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tarhab.core.database import Base, JsonObject
 from tarhab.core.i18n import Language
 from tarhab.core.tenancy import WorkspaceScoped, build_reference
+
+MAX_SLUG_LENGTH = 40
+SLUG_PATTERN = re.compile(rf"[a-z0-9-]{{3,{MAX_SLUG_LENGTH}}}")
 
 
 class Microsite(WorkspaceScoped, Base):

@@ -806,9 +806,40 @@ def upgrade() -> None:
         ["workspace_id", "paid_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "ticket_invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("guest_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "guest_id"],
+            ["guests.workspace_id", "guests.id"],
+            name=op.f("fk_ticket_invoices_workspace_id_guest_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "invoice_id"],
+            ["invoices.workspace_id", "invoices.id"],
+            name=op.f("fk_ticket_invoices_workspace_id_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_ticket_invoices_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_invoices")),
+        sa.UniqueConstraint("guest_id", name=op.f("uq_ticket_invoices_guest_id")),
+        sa.UniqueConstraint("invoice_id", name=op.f("uq_ticket_invoices_invoice_id")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_ticket_invoices_workspace_id_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("ticket_invoices")
     op.drop_table("payments")
     op.drop_table("invoices")
     op.drop_table("guests")

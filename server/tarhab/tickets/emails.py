@@ -21,7 +21,7 @@ from tarhab.mail.rendering import render_email
 from tarhab.tickets.calendar_file import CALENDAR_FILENAME, CALENDAR_METHOD, build_calendar_file
 from tarhab.tickets.ticket import load_ticket, render_qr_png
 
-_TICKET_KIND = "ticket"
+TICKET_EMAIL_KIND = "ticket"
 _RESEND_KIND = "ticket_resend"
 _MAX_RESENDS_PER_HOUR = 3
 _QR_CONTENT_ID = "ticket-qr@tarhab"
@@ -30,7 +30,7 @@ _QR_CONTENT_ID = "ticket-qr@tarhab"
 def queue_ticket_email(guest: Guest) -> None:
     """Does nothing for a guest without an email address."""
     if guest.email:
-        queue_email(_TICKET_KIND, guest.id)
+        queue_email(TICKET_EMAIL_KIND, guest.id)
 
 
 def resend_ticket(guest: Guest) -> None:
@@ -43,7 +43,7 @@ def resend_ticket(guest: Guest) -> None:
     recent_emails = db.session.scalars(
         select(OutgoingEmail).where(
             OutgoingEmail.record_id == guest.id,
-            OutgoingEmail.kind.in_([_TICKET_KIND, _RESEND_KIND]),
+            OutgoingEmail.kind.in_([TICKET_EMAIL_KIND, _RESEND_KIND]),
             OutgoingEmail.created_at > get_now() - timedelta(hours=1),
         )
     ).all()
@@ -55,7 +55,7 @@ def resend_ticket(guest: Guest) -> None:
         queue_email(_RESEND_KIND, guest.id)
 
 
-@register_composer(_TICKET_KIND)
+@register_composer(TICKET_EMAIL_KIND)
 @register_composer(_RESEND_KIND)
 def compose_ticket_email(guest_id: UUID) -> Email | None:
     guest = db.session.get(Guest, guest_id)

@@ -6,7 +6,7 @@ RECORDS = {}
 OPERATIONS = {
     "GET /events/{event_id}/microsite": Operation(ALL_ROLES),
     "PUT /events/{event_id}/microsite": Operation(
-        MANAGERS, body=lambda ids: build_microsite(logoId=ids["media_id"], coverId=ids["media_id"])
+        MANAGERS, body=lambda ids: build_microsite(logoId=ids["logo_id"], coverId=ids["cover_id"])
     ),
     "GET /events/{event_id}/microsite/slug-availability": Operation(
         MANAGERS, query=lambda ids: {"slug": "gala"}

@@ -1,5 +1,4 @@
 from collections import Counter
-from dataclasses import replace
 from functools import partial
 
 import pytest
@@ -225,8 +224,8 @@ def test_registration_is_accepted_only_inside_the_sales_window(
     assert submit_registration(app, event["path"]).status_code == expected_status
 
 
-def test_registrations_from_one_address_are_rate_limited(app, event, settings, monkeypatch):
-    monkeypatch.setitem(app.config, "SETTINGS", replace(settings, registrations_per_minute=1))
+def test_registrations_from_one_address_are_rate_limited(app, event, override_settings):
+    override_settings(registrations_per_minute=1)
     register_guest(app, event["path"])
 
     response = submit_registration(app, event["path"], "Omar Saleh")

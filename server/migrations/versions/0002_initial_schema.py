@@ -135,6 +135,47 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_members_workspace_id_id")),
     )
     op.create_table(
+        "message_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_status", sa.Text(), nullable=True),
+        sa.Column("provider_category", sa.Text(), nullable=True),
+        sa.Column("channel", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("language", sa.String(length=32), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("provider_template_name", sa.Text(), nullable=True),
+        sa.Column("provider_language", sa.Text(), nullable=True),
+        sa.Column(
+            "provider_components",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column(
+            "parameter_mapping",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_message_templates_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_templates")),
+        sa.UniqueConstraint(
+            "workspace_id", "id", name=op.f("uq_message_templates_workspace_id_id")
+        ),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "provider_template_name",
+            "provider_language",
+            name="uq_message_templates_provider_identity",
+        ),
+    )
+    op.create_table(
         "number_counters",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -238,6 +279,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "whatsapp_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone_number_id", sa.Text(), nullable=False),
+        sa.Column("business_account_id", sa.Text(), nullable=False),
+        sa.Column("encrypted_access_token", sa.Text(), nullable=False),
+        sa.Column("encrypted_app_secret", sa.Text(), nullable=False),
+        sa.Column("encrypted_verify_token", sa.Text(), nullable=False),
+        sa.Column("display_phone_number", sa.Text(), nullable=False),
+        sa.Column("verified_name", sa.Text(), nullable=False),
+        sa.Column("daily_limit", sa.Integer(), nullable=True),
+        sa.Column("webhook_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refresh_due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_whatsapp_accounts_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_whatsapp_accounts")),
+        sa.UniqueConstraint(
+            "workspace_id", "id", name=op.f("uq_whatsapp_accounts_workspace_id_id")
+        ),
+        sa.UniqueConstraint("workspace_id", name=op.f("uq_whatsapp_accounts_workspace_id")),
+    )
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -410,6 +478,66 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_form_fields_workspace_id_id")),
     )
     op.create_index(op.f("ix_form_fields_event_id"), "form_fields", ["event_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column("audience", sa.String(length=32), nullable=False),
+        sa.Column("ticket_type_name", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("channel", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("language", sa.String(length=32), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("provider_template_name", sa.Text(), nullable=True),
+        sa.Column("provider_language", sa.Text(), nullable=True),
+        sa.Column(
+            "provider_components",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column(
+            "parameter_mapping",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_messages_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_messages_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "template_id"],
+            ["message_templates.workspace_id", "message_templates.id"],
+            name=op.f("fk_messages_workspace_id_template_id"),
+            ondelete="SET NULL (template_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_messages_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_messages_workspace_id_id")),
+    )
+    op.create_index(
+        op.f("ix_messages_event_id_created_at_id"),
+        "messages",
+        ["event_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "microsites",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -767,6 +895,55 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "message_sends",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("guest_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "guest_id"],
+            ["guests.workspace_id", "guests.id"],
+            name=op.f("fk_message_sends_workspace_id_guest_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "message_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_message_sends_workspace_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_message_sends_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_sends")),
+        sa.UniqueConstraint(
+            "guest_id", "message_id", name=op.f("uq_message_sends_guest_id_message_id")
+        ),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_message_sends_workspace_id_id")),
+    )
+    op.create_index(
+        "ix_message_sends_due_at",
+        "message_sends",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_message_sends_message_id_status"),
+        "message_sends",
+        ["message_id", "status"],
+        unique=False,
+    )
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -841,22 +1018,26 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("ticket_invoices")
     op.drop_table("payments")
+    op.drop_table("message_sends")
     op.drop_table("invoices")
     op.drop_table("guests")
     op.drop_table("ticket_types")
     op.drop_table("tasks")
     op.drop_table("quotations")
     op.drop_table("microsites")
+    op.drop_table("messages")
     op.drop_table("form_fields")
     op.drop_table("expenses")
     op.drop_table("media")
     op.drop_table("invitations")
     op.drop_table("events")
+    op.drop_table("whatsapp_accounts")
     op.drop_table("user_sessions")
     op.drop_table("stored_responses")
     op.drop_table("sso_identities")
     op.drop_table("outgoing_emails")
     op.drop_table("number_counters")
+    op.drop_table("message_templates")
     op.drop_table("members")
     op.drop_table("contacts")
     op.drop_table("workspaces")

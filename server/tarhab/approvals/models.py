@@ -13,3 +13,7 @@ class Approvable:
     approved_by_id: Mapped[UUID | None]
     approved_at: Mapped[datetime | None]
     rejection_reason: Mapped[str | None]
+
+    @property
+    def is_approval_waived(self) -> bool:
+        return self.approved_at is not None and self.approved_by_id is None

@@ -21,6 +21,11 @@ def submit_item(item: Approvable, member: Member, author_ids: AuthorIds) -> bool
     reset_approval(item)
     item.submitted_by_id = member.id
     item.submitted_at = get_now()
+    return waive_approval_if_no_approver(item, author_ids)
+
+
+def waive_approval_if_no_approver(item: Approvable, author_ids: AuthorIds) -> bool:
+    """Approve `item` with no approver if nobody is eligible, and return whether it did."""
     if has_eligible_approver(author_ids):
         return False
     item.approved_at = get_now()

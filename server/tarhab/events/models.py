@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from tarhab.contacts.models import Contact
 from tarhab.core.clock import get_now
@@ -30,12 +30,22 @@ class EventStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+class EventSection(StrEnum):
+    """The groups of the event list, in display order."""
+
+    LIVE = "live"
+    UPCOMING = "upcoming"
+    PAST = "past"
+    CANCELLED = "cancelled"
+
+
 class Event(WorkspaceScoped, Base):
     __tablename__ = "events"
     __table_args__ = (
         build_reference("client_id", "contacts"),
         CheckConstraint("end_at > start_at", name="end_after_start"),
         Index(None, "client_id"),
+        Index(None, "status", "start_at"),
     )
 
     client_id: Mapped[UUID | None]
@@ -54,6 +64,9 @@ class Event(WorkspaceScoped, Base):
     registered_count: Mapped[int] = mapped_column(default=0)
     arrived_count: Mapped[int] = mapped_column(default=0)
     guest_revision: Mapped[int] = mapped_column(default=0)
+
+    # An `EventSection` value. It is not a column, and only `list_events` loads it.
+    section: Mapped[str] = query_expression()
 
     client: Mapped[Contact | None] = relationship(
         primaryjoin="foreign(Event.client_id) == Contact.id"

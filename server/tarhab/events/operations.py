@@ -3,27 +3,18 @@ from uuid import UUID
 
 from flask_babel import force_locale
 from flask_babel import gettext as _
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import exists, select
 
 from tarhab.contacts.models import Contact
 from tarhab.core.clock import get_now
+from tarhab.core.database import db
 from tarhab.core.errors import InvalidInputError, RuleError
-from tarhab.core.pagination import Page, fetch_page
 from tarhab.core.records import Values, assign_values, get_record, insert_record, lock_record
-from tarhab.core.search import build_search_filter, build_search_text
+from tarhab.core.search import build_search_text
 from tarhab.events.models import Event, EventStatus
+from tarhab.invoices.models import Invoice
 from tarhab.registration.models import TicketType
 from tarhab.workspaces.models import get_active_workspace
-
-
-def list_events(query: Values) -> Page[Event]:
-    statement = select(Event).options(joinedload(Event.client))
-    if "status" in query:
-        statement = statement.where(Event.status == query["status"])
-    if query.get("search"):
-        statement = statement.where(build_search_filter(Event.search_text, query["search"]))
-    return fetch_page(statement, [Event.start_at, Event.id], query)
 
 
 def create_event(values: Values) -> Event:
@@ -41,10 +32,32 @@ def create_event(values: Values) -> Event:
 
 def update_event(event_id: UUID, values: Values) -> Event:
     event = lock_record(Event, event_id)
-    if "status" in values:
-        set_event_status(event, values.pop("status"))
+    requested_status = values.pop("status", None)
+    previous_capacity = event.capacity
+    was_on_schedule = event.status == get_scheduled_status(event)
     _apply_values(event, values)
+    if event.capacity != previous_capacity:
+        _resize_default_ticket_type(event, previous_capacity)
+
+    if requested_status == EventStatus.PUBLISHED and event.status == EventStatus.DRAFT:
+        publish_event(event)
+    elif requested_status:
+        set_event_status(event, requested_status)
+    elif was_on_schedule and values.keys() & {"start_at", "end_at"}:
+        set_event_status(event, get_scheduled_status(event))
     return event
+
+
+def delete_event(event_id: UUID) -> None:
+    """Delete the event; the database cascades to its guests, tasks, quotations and expenses."""
+    event = get_record(Event, event_id)
+    # Unlike `lock_record`, FOR UPDATE also waits for an uncommitted invoice of this event.
+    db.session.refresh(event, with_for_update=True)
+    has_invoices = db.session.scalar(select(exists().where(Invoice.event_id == event.id)))
+    if has_invoices or event.arrived_count:
+        message = _("An event with invoices or arrivals can’t be deleted. Cancel it instead.")
+        raise RuleError("event_has_history", message)
+    db.session.delete(event)
 
 
 def set_event_status(event: Event, status: EventStatus) -> None:
@@ -55,18 +68,35 @@ def set_event_status(event: Event, status: EventStatus) -> None:
 def publish_event(event: Event) -> None:
     """Publish the locked `event` if it is a draft; any other status stays."""
     if event.status == EventStatus.DRAFT:
-        set_event_status(event, EventStatus.PUBLISHED)
+        set_event_status(event, get_scheduled_status(event))
+
+
+def get_scheduled_status(event: Event) -> EventStatus:
+    """Return the status that the dates of a published `event` imply at this moment."""
+    now = get_now()
+    if now < event.start_at:
+        return EventStatus.PUBLISHED
+    return EventStatus.LIVE if now < event.end_at else EventStatus.CLOSED
 
 
 def _apply_values(event: Event, values: Values) -> None:
     if "client_id" in values:
         event.client = values["client_id"] and get_record(Contact, values["client_id"])
+    # Walk-ins can exceed the capacity, which must not block a change to another field.
+    is_capacity_changed = values.get("capacity", event.capacity) != event.capacity
     assign_values(event, values)
     if event.end_at <= event.start_at:
         raise InvalidInputError({"endAt": _("The end must be after the start.")})
-    if "capacity" in values and event.capacity < event.registered_count:
+    if is_capacity_changed and event.capacity < event.registered_count:
         message = _(
             "Capacity can’t be below the %(count)d registered.", count=event.registered_count
         )
         raise RuleError("capacity_below_registered", message, field="capacity")
     event.search_text = build_search_text(event.name, event.venue)
+
+
+def _resize_default_ticket_type(event: Event, previous_capacity: int) -> None:
+    """Keep an event's only ticket type at full capacity, unless its quantity was set by hand."""
+    ticket_types = db.session.scalars(select(TicketType).filter_by(event_id=event.id)).all()
+    if len(ticket_types) == 1 and ticket_types[0].quantity == previous_capacity:
+        ticket_types[0].quantity = event.capacity

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
-from tarhab.accounts.access import require_roles
-from tarhab.core.pagination import Page
+from tarhab.accounts.access import get_current_member, require_roles
 from tarhab.core.records import Values, get_record
-from tarhab.events import operations, schemas
+from tarhab.core.schemas import SuggestionListSchema
+from tarhab.events import listing, operations, overview, schemas
 from tarhab.events.models import Event
 from tarhab.workspaces.models import ALL_ROLES, MANAGERS
 
@@ -16,9 +16,17 @@ blueprint = Blueprint("events", __name__)
 @require_roles(ALL_ROLES)
 @blueprint.arguments(schemas.EventQuerySchema, location="query")
 @blueprint.response(200, schemas.EventPageSchema)
-def list_events(query: Values) -> Page[Event]:
-    """List events."""
-    return operations.list_events(query)
+def list_events(query: Values) -> listing.EventPage:
+    """List events: live, then upcoming, past and cancelled."""
+    return listing.list_events(query, get_current_member())
+
+
+@blueprint.get("/venues")
+@require_roles(MANAGERS)
+@blueprint.response(200, SuggestionListSchema)
+def list_venues() -> Values:
+    """List the venues of earlier events, most used first."""
+    return {"items": listing.list_venues()}
 
 
 @blueprint.post("/events")
@@ -45,3 +53,19 @@ def get_event(event_id: UUID) -> Event:
 def update_event(values: Values, event_id: UUID) -> Event:
     """Change an event or set its status."""
     return operations.update_event(event_id, values)
+
+
+@blueprint.delete("/events/<uuid:event_id>")
+@require_roles(MANAGERS)
+@blueprint.response(204)
+def delete_event(event_id: UUID) -> None:
+    """Delete an event that has no invoices and no arrivals."""
+    operations.delete_event(event_id)
+
+
+@blueprint.get("/events/<uuid:event_id>/overview")
+@require_roles(ALL_ROLES)
+@blueprint.response(200, schemas.EventOverviewSchema)
+def get_event_overview(event_id: UUID) -> Values:
+    """Get an event's figures and what needs attention."""
+    return overview.build_overview(event_id, get_current_member())

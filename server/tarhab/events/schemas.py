@@ -1,7 +1,10 @@
+from typing import Any
+
 from marshmallow import fields
+from marshmallow.validate import OneOf
 
 from tarhab.contacts.schemas import ContactSummarySchema
-from tarhab.core.fields import Choice, Count, Instant, Text, TimeZone
+from tarhab.core.fields import Choice, Count, Instant, Money, Text, TimeZone
 from tarhab.core.schemas import (
     CreateSchema,
     OutputSchema,
@@ -9,7 +12,8 @@ from tarhab.core.schemas import (
     PatchSchema,
     SearchQuerySchema,
 )
-from tarhab.events.models import MAX_GUEST_COUNT, EventStatus, EventType
+from tarhab.events.listing import ListedEvent
+from tarhab.events.models import MAX_GUEST_COUNT, EventSection, EventStatus, EventType
 
 
 class EventFields:
@@ -33,6 +37,8 @@ class EventPatchSchema(EventFields, PatchSchema):
 
 class EventQuerySchema(SearchQuerySchema):
     status = Choice(EventStatus)
+    ends_after = Instant()
+    starts_before = Instant()
 
 
 class EventSchema(EventFields, OutputSchema):
@@ -43,5 +49,58 @@ class EventSchema(EventFields, OutputSchema):
     arrived_count = fields.Integer()
 
 
+class EventSummarySchema(OutputSchema):
+    id = fields.UUID()
+    name = fields.String()
+    timezone = fields.String()
+
+
+class ListedEventSchema(EventSchema):
+    section = fields.String(validate=OneOf([section.value for section in EventSection]))
+    profit = Money(allow_none=True, metadata={"description": "Null for staff."})
+
+    def get_attribute(self, obj: ListedEvent, attr: str, default: Any) -> Any:
+        return obj.profit if attr == "profit" else getattr(obj.event, attr)
+
+
+class EventStatusCountsSchema(OutputSchema):
+    draft = fields.Integer()
+    published = fields.Integer()
+    live = fields.Integer()
+    closed = fields.Integer()
+    cancelled = fields.Integer()
+
+
 class EventPageSchema(PageSchema):
-    items = fields.List(fields.Nested(EventSchema))
+    items = fields.List(fields.Nested(ListedEventSchema))
+    status_counts = fields.Nested(EventStatusCountsSchema)
+
+
+class ReceivablesSchema(OutputSchema):
+    """The unpaid invoices of an event, and the one that is due first."""
+
+    amount = Money()
+    invoice_count = fields.Integer()
+    invoice_id = fields.UUID()
+    invoice_number = fields.String()
+    due_date = fields.Date()
+
+
+class ManagerOverviewSchema(OutputSchema):
+    profit = Money()
+    receivables = fields.Nested(ReceivablesSchema, allow_none=True)
+    pending_approval_count = fields.Integer()
+    accepted_quotation_id = fields.UUID(allow_none=True)
+    latest_quotation_id = fields.UUID(allow_none=True)
+    has_invoices = fields.Boolean()
+    is_microsite_published = fields.Boolean()
+
+
+class EventOverviewSchema(OutputSchema):
+    timezone_name = fields.String()
+    open_task_count = fields.Integer()
+    overdue_task_count = fields.Integer()
+    overdue_task_titles = fields.List(fields.String())
+    management = fields.Nested(
+        ManagerOverviewSchema, allow_none=True, metadata={"description": "Null for staff."}
+    )

@@ -10,4 +10,7 @@ OPERATIONS = {
     "PATCH /events/{event_id}": Operation(
         MANAGERS, body=lambda ids: {"clientId": ids["contact_id"]}
     ),
+    "DELETE /events/{event_id}": Operation(MANAGERS),
+    "GET /events/{event_id}/overview": Operation(ALL_ROLES),
+    "GET /venues": Operation(MANAGERS),
 }

@@ -1,7 +1,8 @@
+import EventFormScreen from '../../screens/events/EventFormScreen';
 import { RootStack } from '../RootStack';
 
 export type EventsParamList = {
   EventForm: { eventId?: string; clientId?: string } | undefined;
 };
 
-export const eventsRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const eventsRoutes = <RootStack.Group><RootStack.Screen name="EventForm" component={EventFormScreen} /></RootStack.Group>;

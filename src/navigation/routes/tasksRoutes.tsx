@@ -1,5 +1,5 @@
 import { RootStack } from '../RootStack';
 
-export type TasksParamList = Record<never, never>;
+export type TasksParamList = { Approvals: undefined };
 
 export const tasksRoutes = <RootStack.Group>{null}</RootStack.Group>;

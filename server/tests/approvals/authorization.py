@@ -1,0 +1,5 @@
+from tests.support.matrix import MANAGERS, Operation
+
+RECORDS = {}
+
+OPERATIONS = {"GET /approvals": Operation(MANAGERS)}

@@ -13,6 +13,7 @@ from tarhab.core.records import Values, get_record
 from tarhab.events.models import Event
 from tarhab.finance.profit import calculate_profits
 from tarhab.invoices.models import Invoice, InvoiceKind
+from tarhab.invoices.operations import build_balance
 from tarhab.microsites.models import Microsite
 from tarhab.quotations.models import Quotation, QuotationStatus
 from tarhab.tasks.counts import count_tasks
@@ -57,7 +58,7 @@ def _select_latest_quotation(event_id: UUID, *filters: Any) -> ScalarSelect[UUID
 
 def _find_receivables(event_id: UUID) -> Row[Any] | None:
     """Return the unpaid invoice that is due first, with the count and sum of all unpaid ones."""
-    balance = Invoice.total - Invoice.amount_credited - Invoice.amount_paid
+    balance = build_balance()
     statement = (
         select(
             func.sum(balance).over().label("amount"),

@@ -76,7 +76,7 @@ class EventPageSchema(PageSchema):
     status_counts = fields.Nested(EventStatusCountsSchema)
 
 
-class ReceivablesSchema(OutputSchema):
+class EventReceivablesSchema(OutputSchema):
     """The unpaid invoices of an event, and the one that is due first."""
 
     amount = Money()
@@ -88,7 +88,7 @@ class ReceivablesSchema(OutputSchema):
 
 class ManagerOverviewSchema(OutputSchema):
     profit = Money()
-    receivables = fields.Nested(ReceivablesSchema, allow_none=True)
+    receivables = fields.Nested(EventReceivablesSchema, allow_none=True)
     pending_approval_count = fields.Integer()
     accepted_quotation_id = fields.UUID(allow_none=True)
     latest_quotation_id = fields.UUID(allow_none=True)

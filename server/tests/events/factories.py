@@ -19,3 +19,16 @@ def build_event(**overrides):
 
 def create_event(api, **overrides):
     return api.post("/events", build_event(**overrides))
+
+
+def build_dates(start_hours, end_hours):
+    """`startAt` and `endAt`, as offsets from now."""
+    now = get_now()
+    return {
+        "startAt": (now + timedelta(hours=start_hours)).isoformat(),
+        "endAt": (now + timedelta(hours=end_hours)).isoformat(),
+    }
+
+
+def set_status(api, event, status):
+    return api.patch(f"/events/{event['id']}", {"status": status})

@@ -5,4 +5,8 @@ export type EventsParamList = {
   EventForm: { eventId?: string; clientId?: string } | undefined;
 };
 
-export const eventsRoutes = <RootStack.Group><RootStack.Screen name="EventForm" component={EventFormScreen} /></RootStack.Group>;
+export const eventsRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="EventForm" component={EventFormScreen} />
+  </RootStack.Group>
+);

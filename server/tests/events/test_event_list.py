@@ -2,7 +2,7 @@ import pytest
 
 from tests.contacts.factories import create_contact
 from tests.events.factories import build_dates, create_event, set_status
-from tests.invoices.factories import create_invoice
+from tests.invoices.factories import create_invoice, create_payment
 from tests.support.statements import record_statements
 
 # In list order: name, section, status, start and end as hours from now.
@@ -71,8 +71,8 @@ def test_search_finds_the_name_the_venue_and_the_client(owner, search):
 
 
 def test_a_card_shows_the_profit(owner):
-    invoice = create_invoice(owner)
-    owner.post(f"/invoices/{invoice['id']}/payments", {"amount": "1000", "method": "cash"})
+    invoice = create_invoice(owner, eventId=create_event(owner)["id"])
+    create_payment(owner, invoice, "1000")
     assert owner.get("/events")["items"][0]["profit"] == "1000.00"
 
 

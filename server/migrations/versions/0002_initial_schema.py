@@ -35,6 +35,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_sso_grants_code_hash")),
     )
     op.create_table(
+        "sync_epochs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_epochs")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -341,6 +347,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_events_workspace_id_id")),
     )
     op.create_index(op.f("ix_events_client_id"), "events", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_status_start_at"), "events", ["status", "start_at"], unique=False
+    )
     op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -645,6 +654,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "scanners",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_scanners_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "member_id"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_scanners_workspace_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_scanners_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scanners")),
+        sa.UniqueConstraint("event_id", "device_id", name=op.f("uq_scanners_event_id_device_id")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_scanners_workspace_id_id")),
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -681,8 +721,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_tasks_workspace_id_id")),
     )
-    op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_assignee_id_status"), "tasks", ["assignee_id", "status"], unique=False
+    )
     op.create_index(op.f("ix_tasks_event_id"), "tasks", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_workspace_id_status"), "tasks", ["workspace_id", "status"], unique=False
+    )
     op.create_table(
         "ticket_types",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -895,6 +940,72 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "check_in_scans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("guest_id", sa.Uuid(), nullable=True),
+        sa.Column("qr_token", sa.Text(), nullable=True),
+        sa.Column("shown_result", sa.String(length=32), nullable=False),
+        sa.Column("result", sa.String(length=32), nullable=False),
+        sa.Column("is_wrong_event", sa.Boolean(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("is_by_manager", sa.Boolean(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "event_id"],
+            ["events.workspace_id", "events.id"],
+            name=op.f("fk_check_in_scans_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "guest_id"],
+            ["guests.workspace_id", "guests.id"],
+            name=op.f("fk_check_in_scans_workspace_id_guest_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "member_id"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_check_in_scans_workspace_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_check_in_scans_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_in_scans")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_check_in_scans_workspace_id_id")),
+    )
+    op.create_index(
+        "ix_check_in_scans_arrivals",
+        "check_in_scans",
+        ["event_id", "workspace_id", "scanned_at"],
+        unique=False,
+        postgresql_where=sa.text("result = 'ok'"),
+    )
+    op.create_index(
+        "ix_check_in_scans_cancelled",
+        "check_in_scans",
+        ["event_id"],
+        unique=False,
+        postgresql_where=sa.text("result = 'cancelled'"),
+    )
+    op.create_index(
+        op.f("ix_check_in_scans_event_id_scanned_at_id"),
+        "check_in_scans",
+        ["event_id", "scanned_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_check_in_scans_guest_id"), "check_in_scans", ["guest_id"], unique=False
+    )
+    op.create_table(
         "message_sends",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -1019,10 +1130,12 @@ def downgrade() -> None:
     op.drop_table("ticket_invoices")
     op.drop_table("payments")
     op.drop_table("message_sends")
+    op.drop_table("check_in_scans")
     op.drop_table("invoices")
     op.drop_table("guests")
     op.drop_table("ticket_types")
     op.drop_table("tasks")
+    op.drop_table("scanners")
     op.drop_table("quotations")
     op.drop_table("microsites")
     op.drop_table("messages")
@@ -1042,5 +1155,6 @@ def downgrade() -> None:
     op.drop_table("contacts")
     op.drop_table("workspaces")
     op.drop_table("users")
+    op.drop_table("sync_epochs")
     op.drop_table("sso_grants")
     op.drop_table("sign_in_codes")

@@ -1,4 +1,4 @@
-from sqlalchemy import update
+from sqlalchemy import delete
 
 from tarhab.checkin.models import CheckInScan
 from tarhab.core.database import db
@@ -6,6 +6,5 @@ from tarhab.guests.models import Guest
 
 
 def erase_guest_scans(guest: Guest) -> None:
-    """Remove `guest`'s token from its scans. They stay as anonymous records of attendance."""
-    statement = update(CheckInScan).where(CheckInScan.guest_id == guest.id).values(qr_token=None)
-    db.session.execute(statement)
+    """Delete `guest`'s check-in history. The guest's event must be locked."""
+    db.session.execute(delete(CheckInScan).where(CheckInScan.guest_id == guest.id))

@@ -4,11 +4,12 @@ Rows are formatted by PostgreSQL and returned as JSON-ready dictionaries, becaus
 would take longer than the query. `CachedGuestSchema` documents their shape.
 """
 
+from collections.abc import Iterable
 from typing import Any, NamedTuple
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import Executable, Text, Uuid, bindparam, cast, delete, func, select, tuple_
+from sqlalchemy import Text, Uuid, bindparam, cast, delete, func, select, tuple_
 
 from tarhab.checkin.models import SyncEpoch
 from tarhab.core.clock import get_now
@@ -41,6 +42,7 @@ _GUEST_COLUMNS: dict[str, Any] = {
     "id": cast(Guest.id, Text),
     "qrToken": Guest.qr_token,
     "name": Guest.name,
+    "company": Guest.company,
     "email": Guest.email,
     "phone": Guest.phone,
     "searchText": Guest.search_text,
@@ -49,12 +51,10 @@ _GUEST_COLUMNS: dict[str, Any] = {
     "paymentDue": Guest.payment_due,
     "badgePrinted": Guest.badge_printed,
     "erased": Guest.erased_at.is_not(None),
-    "answers": Guest.answers,
     "checkedInBy": cast(Guest.checked_in_by, Text),
     "checkedInByName": Member.display_name,
     "checkedInDeviceName": Guest.checked_in_device_name,
     "checkedInAt": func.to_char(Guest.checked_in_at, _ISO_8601_FORMAT),
-    "revision": Guest.revision,
 }
 _SELECT_GUESTS = (
     select(*(column.label(name) for name, column in _GUEST_COLUMNS.items()))
@@ -63,7 +63,8 @@ _SELECT_GUESTS = (
     .where(Guest.event_id == bindparam("event_id"))
 )
 _SELECT_CHANGES = (
-    _SELECT_GUESTS.where(
+    _SELECT_GUESTS.add_columns(Guest.revision)
+    .where(
         tuple_(Guest.revision, Guest.id)
         > tuple_(bindparam("revision"), bindparam("guest_id", type_=Uuid))
     )
@@ -91,16 +92,16 @@ def list_guest_changes(event_id: UUID, encoded_cursor: str | None) -> JsonObject
     if cursor is None or not _is_cursor_valid(cursor, latest):
         cursor, is_reset = latest._replace(revision=-1), True
 
-    guests = [] if cursor == latest else _fetch_guests(_SELECT_CHANGES, cursor._asdict())
-    has_more = len(guests) > PAGE_SIZE
-    items = guests[:PAGE_SIZE]
+    rows = [] if cursor == latest else db.session.execute(_SELECT_CHANGES, cursor._asdict()).all()
+    has_more = len(rows) > PAGE_SIZE
+    rows = rows[:PAGE_SIZE]
     if has_more:
-        cursor = latest._replace(revision=items[-1]["revision"], guest_id=UUID(items[-1]["id"]))
+        cursor = latest._replace(revision=rows[-1].revision, guest_id=UUID(rows[-1].id))
     else:
         # A guest may have changed between the two statements.
-        cursor = latest._replace(revision=max(revision, items[-1]["revision"] if items else 0))
+        cursor = latest._replace(revision=max(revision, rows[-1].revision if rows else 0))
     return {
-        "items": items,
+        "items": [_build_guest(row) for row in rows],
         "nextCursor": cursor.encode(),
         "hasMore": has_more,
         "isReset": is_reset,
@@ -111,9 +112,9 @@ def list_guest_changes(event_id: UUID, encoded_cursor: str | None) -> JsonObject
 def look_up_ticket(event_id: UUID, qr_token: str) -> JsonObject:
     """Find `qr_token` in the event, or else name the workspace's event that it belongs to."""
     get_record(Event, event_id)
-    guests = _fetch_guests(_SELECT_GUEST_BY_TOKEN, {"event_id": event_id, "qr_token": qr_token})
-    if guests:
-        return {"guest": guests[0], "otherEventName": None}
+    parameters = {"event_id": event_id, "qr_token": qr_token}
+    if row := db.session.execute(_SELECT_GUEST_BY_TOKEN, parameters).one_or_none():
+        return {"guest": _build_guest(row), "otherEventName": None}
     other_event_name = db.session.scalar(
         select(Event.name)
         .join(Guest, Guest.event_id == Event.id)
@@ -128,9 +129,8 @@ def rotate_sync_epoch() -> None:
     insert_record(SyncEpoch())
 
 
-def _fetch_guests(statement: Executable, parameters: dict[str, Any]) -> list[JsonObject]:
-    rows = db.session.execute(statement, parameters).all()
-    return [dict(zip(_GUEST_COLUMNS, row, strict=True)) for row in rows]
+def _build_guest(row: Iterable[Any]) -> JsonObject:
+    return dict(zip(_GUEST_COLUMNS, row, strict=False))
 
 
 def _decode_cursor(encoded_cursor: str) -> _Cursor:

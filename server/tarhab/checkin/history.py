@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, select
+from sqlalchemy import Select, and_, select
 from sqlalchemy.orm import Bundle
 
 from tarhab.checkin.models import CheckInScan, ScanResult, ShownResult
@@ -32,7 +32,7 @@ _SELECT_SCANS: Select[Any] = (
             CheckInScan.device_name,
             CheckInScan.scanned_at,
             _is_cancelled_admission.label("is_cancelled_admission"),
-            case((Guest.erased_at.is_(None), Guest.name)).label("guest_name"),
+            Guest.name.label("guest_name"),
             Member.display_name.label("member_name"),
         )
     )

@@ -58,7 +58,7 @@ class CheckInScan(WorkspaceScoped, Base):
 
     event_id: Mapped[UUID]
     guest_id: Mapped[UUID | None]
-    # The scanned text. None for another event's ticket, and after the guest's erasure.
+    # The scanned text. None for another event's ticket, which erasing its guest would not reach.
     qr_token: Mapped[str | None]
     shown_result: Mapped[ShownResult]
     result: Mapped[ScanResult]

@@ -77,6 +77,7 @@ class CachedGuestSchema(OutputSchema):
     id = fields.UUID()
     qr_token = fields.String()
     name = fields.String()
+    company = fields.String(allow_none=True)
     email = fields.String(allow_none=True)
     phone = fields.String(allow_none=True)
     search_text = fields.String()
@@ -85,12 +86,10 @@ class CachedGuestSchema(OutputSchema):
     payment_due = fields.Boolean()
     badge_printed = fields.Boolean()
     erased = fields.Boolean(metadata={"description": "A tombstone: delete the guest."})
-    answers = fields.Dict(keys=fields.String(), values=fields.Raw())
     checked_in_by = fields.UUID(allow_none=True)
     checked_in_by_name = fields.String(allow_none=True)
     checked_in_device_name = fields.String(allow_none=True)
     checked_in_at = fields.AwareDateTime(allow_none=True)
-    revision = fields.Integer()
 
 
 class GuestChangesSchema(OutputSchema):

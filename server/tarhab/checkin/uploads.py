@@ -122,7 +122,9 @@ def _upload_event_scans(event_id: UUID, scans: list[Values], member: Member) -> 
     inserted_ids = set(db.session.scalars(_INSERT_SCANS, rows))
     record_scanner_syncs(event.id, scans, member)
 
-    event_tickets = {ticket.id: ticket for ticket in tickets.values() if ticket.event_id == event.id}
+    event_tickets = {
+        ticket.id: ticket for ticket in tickets.values() if ticket.event_id == event.id
+    }
     stored_scans = _load_scans([scan["id"] for scan in scans], list(event_tickets))
     resolved_scans = _resolve_scans(stored_scans, event_tickets)
     first_scans = _get_first_scans(resolved_scans.values())
@@ -182,7 +184,9 @@ def _get_initial_result(shown: ShownResult, event: Event, ticket: _Ticket | None
     return ScanResult(shown)
 
 
-def _resolve_scans(scans: list[StoredScan], guest_ids: Container[UUID | None]) -> dict[UUID, StoredScan]:
+def _resolve_scans(
+    scans: list[StoredScan], guest_ids: Container[UUID | None]
+) -> dict[UUID, StoredScan]:
     """Store the resolved results of the scans of `guest_ids`, and return all `scans` by id."""
     scans_by_id = {scan.id: scan for scan in scans}
     scans_by_guest = defaultdict(list)
@@ -217,9 +221,7 @@ def _update_guests(
         "new_revision": advance_guest_revision(event),
     }
     event.arrived_count += sum(
-        (ticket.id in first_scans) - (ticket.checked_in_at is not None)
-        for ticket in tickets
-        if ticket.status == GuestStatus.REGISTERED
+        (ticket.id in first_scans) - (ticket.checked_in_at is not None) for ticket in tickets
     )
     db.session.execute(_UPDATE_GUESTS, parameters)
 

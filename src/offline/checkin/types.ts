@@ -1,0 +1,43 @@
+import type { RequestBody, Schemas } from '../../api/sendRequest';
+
+export type CachedGuest = Schemas['CachedGuest'];
+export type GuestChanges = Schemas['GuestChanges'];
+export type TicketLookup = Schemas['TicketLookupResult'];
+export type ScannerDevice = Required<Schemas['ScannerReport']>;
+export type UploadedScan = Required<RequestBody<'post', '/scans/sync'>['scans'][number]>;
+
+/** A scan or an undo, with the names that this phone shows until the server has it. */
+export interface QueuedScan extends UploadedScan {
+  memberId: string;
+  memberName: string;
+}
+
+export type GuestState = 'checkedIn' | 'notYet' | 'cancelled';
+export type GuestFilter = 'all' | GuestState;
+export type GuestCounts = Record<GuestFilter, number>;
+
+/** `missing`: never downloaded. `partial`: the download is unfinished, or a file was damaged. */
+export type GuestListStatus = 'loading' | 'missing' | 'partial' | 'ready';
+
+/** What the scanner shows for a code. */
+export type ScanOutcome =
+  | { kind: 'ok' | 'duplicate' | 'cancelled'; guest: CachedGuest }
+  | { kind: 'wrong_event'; eventName: string }
+  /** `not_in_list`: the server could not be asked. `list_incomplete`: nor can the list tell. */
+  | { kind: 'invalid' | 'not_in_list' | 'list_incomplete' };
+
+/** The server's check-in operations. Each rejects with an `ApiError`. */
+export interface CheckInApi {
+  uploadScans(scans: UploadedScan[], signal: AbortSignal): Promise<unknown>;
+  fetchChanges(eventId: string, cursor: string | null, signal: AbortSignal): Promise<GuestChanges>;
+  lookUpTicket(eventId: string, qrToken: string): Promise<TicketLookup>;
+}
+
+/** The part of AsyncStorage that check-in uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}

@@ -16,7 +16,7 @@ from tarhab.events.models import Event
 from tarhab.guests.models import Guest, GuestStatus, generate_token
 from tarhab.guests.operations import build_guest_search_text
 from tarhab.guests.revisions import advance_guest_revision
-from tarhab.guests.seats import lock_ticket_type, reserve_seats
+from tarhab.guests.seats import get_ticket_type, reserve_seats
 
 _ROWS_PER_CHUNK = 500
 
@@ -41,7 +41,7 @@ def add_guests(event: Event, guests: Sequence[NewGuest]) -> None:
         return
     ticket_columns = {}
     for ticket_type_id, count in Counter(guest.ticket_type_id for guest in guests).items():
-        ticket_type = lock_ticket_type(event, ticket_type_id)
+        ticket_type = get_ticket_type(event, ticket_type_id)
         reserve_seats(event, ticket_type, count)
         ticket_columns[ticket_type_id] = {
             "ticket_type_id": str(ticket_type_id),

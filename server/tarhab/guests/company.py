@@ -24,9 +24,8 @@ def is_company_field(field: FormField) -> bool:
 
 
 def find_company_answer(answers: JsonObject) -> str | None:
-    """Return the company in validated `answers`, whose fields the session has already loaded."""
     for field_id, answer in answers.items():
         field = db.session.get(FormField, UUID(field_id))
-        if field and is_company_field(field):
+        if field and not field.removed_at and is_company_field(field):
             return str(answer)
     return None

@@ -32,6 +32,7 @@ class Guest(WorkspaceScoped, Base):
         build_reference("contact_id", "contacts", "SET NULL"),
         Index(None, "event_id", "revision", "id"),
         Index(None, "event_id", "search_text", "id"),
+        Index(None, "event_id", "email", postgresql_where=column("email").is_not(None)),
         Index(None, "contact_id", postgresql_where=column("contact_id").is_not(None)),
         build_search_index(__tablename__),
     )

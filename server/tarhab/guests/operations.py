@@ -13,7 +13,7 @@ from tarhab.events.models import Event
 from tarhab.guests.company import find_company_answer
 from tarhab.guests.models import Guest, GuestStatus
 from tarhab.guests.revisions import advance_guest_revision
-from tarhab.guests.seats import lock_ticket_type, release_seat, reserve_seats, transfer_seat
+from tarhab.guests.seats import get_ticket_type, release_seat, reserve_seats, transfer_seat
 
 
 def get_guest(guest_id: UUID) -> Guest:
@@ -40,7 +40,7 @@ def add_guest(event: Event, values: Values) -> Guest:
 
     Raises `RuleError` with the code `sold_out`, `event_full` or `event_cancelled`.
     """
-    ticket_type = lock_ticket_type(event, values.get("ticket_type_id"))
+    ticket_type = get_ticket_type(event, values.get("ticket_type_id"))
     reserve_seats(event, ticket_type)
     guest = Guest(event_id=event.id, payment_due=ticket_type.price > 0)
     _apply_values(event, guest, {**values, "ticket_type_id": ticket_type.id})
@@ -61,7 +61,7 @@ def cancel_guest(guest_id: UUID) -> Guest:
         return guest
     if guest.checked_in_at:
         raise RuleError("guest_checked_in", _("This guest has checked in. Undo that first."))
-    release_seat(event, lock_ticket_type(event, guest.ticket_type_id))
+    release_seat(event, get_ticket_type(event, guest.ticket_type_id))
     guest.status = GuestStatus.CANCELLED
     guest.revision = advance_guest_revision(event)
     return guest
@@ -72,7 +72,7 @@ def restore_guest(guest_id: UUID) -> Guest:
     event, guest = lock_guest(guest_id)
     if guest.status == GuestStatus.REGISTERED:
         return guest
-    reserve_seats(event, lock_ticket_type(event, guest.ticket_type_id))
+    reserve_seats(event, get_ticket_type(event, guest.ticket_type_id))
     guest.status = GuestStatus.REGISTERED
     guest.revision = advance_guest_revision(event)
     return guest
@@ -85,8 +85,8 @@ def build_guest_search_text(
 
 
 def _change_ticket_type(event: Event, guest: Guest, ticket_type_id: UUID) -> None:
-    source = lock_ticket_type(event, guest.ticket_type_id)
-    target = lock_ticket_type(event, ticket_type_id)
+    source = get_ticket_type(event, guest.ticket_type_id)
+    target = get_ticket_type(event, ticket_type_id)
     if target.price != source.price:
         if source.price > 0 and not guest.payment_due:
             message = _("This ticket is paid, so it can only change to one of the same price.")
@@ -97,8 +97,8 @@ def _change_ticket_type(event: Event, guest: Guest, ticket_type_id: UUID) -> Non
 
 
 def _apply_values(event: Event, guest: Guest, values: Values) -> None:
-    company = find_company_answer(values.get("answers", {}))
+    if "company" not in values and (company := find_company_answer(values.get("answers", {}))):
+        values = {**values, "company": company}
     assign_values(guest, values)
-    guest.company = company or guest.company
     guest.search_text = build_guest_search_text(guest.name, guest.email, guest.phone, guest.company)
     guest.revision = advance_guest_revision(event)

@@ -1,14 +1,18 @@
 from marshmallow import fields
 
-from tarhab.core.fields import Choice, Email, Phone, Text
+from tarhab.core.fields import BoundedList, Choice, Email, Phone, Text
 from tarhab.core.schemas import (
     CreateSchema,
+    InputSchema,
     OutputSchema,
     PageSchema,
+    PatchSchema,
     SearchQuerySchema,
 )
 from tarhab.guests.models import MAX_NAME_LENGTH, GuestStatus
 from tarhab.guests.queries import GuestFilter
+
+_MAX_BATCH_SIZE = 500
 
 
 class GuestFields:
@@ -17,10 +21,29 @@ class GuestFields:
     phone = Phone(allow_none=True)
     company = Text(MAX_NAME_LENGTH, allow_none=True)
     ticket_type_id = fields.UUID()
+    answers = fields.Dict(
+        fields.String(),
+        fields.Raw(allow_none=True),
+        metadata={"description": "Form field id to text, or to a boolean for a checkbox."},
+    )
 
 
 class GuestCreateSchema(GuestFields, CreateSchema):
+    send_ticket = fields.Boolean(load_default=False)
+
+
+class GuestPatchSchema(GuestFields, PatchSchema):
     pass
+
+
+class ContactGuestsSchema(InputSchema):
+    contact_ids = BoundedList(fields.UUID(), _MAX_BATCH_SIZE, allow_empty=False, required=True)
+    ticket_type_id = fields.UUID()
+    send_tickets = fields.Boolean(load_default=False)
+
+
+class PrintedBadgesSchema(InputSchema):
+    guest_ids = BoundedList(fields.UUID(), _MAX_BATCH_SIZE, allow_empty=False, required=True)
 
 
 class GuestQuerySchema(SearchQuerySchema):
@@ -31,7 +54,6 @@ class GuestSchema(GuestFields, OutputSchema):
     id = fields.UUID()
     event_id = fields.UUID()
     contact_id = fields.UUID(allow_none=True)
-    answers = fields.Dict(fields.String())
     status = Choice(GuestStatus)
     qr_token = fields.String()
     payment_due = fields.Boolean()
@@ -43,3 +65,16 @@ class GuestSchema(GuestFields, OutputSchema):
 
 class GuestPageSchema(PageSchema):
     items = fields.List(fields.Nested(GuestSchema))
+
+
+class TicketLinkSchema(OutputSchema):
+    url = fields.String()
+
+
+class GuestContactListSchema(OutputSchema):
+    contact_ids = fields.List(fields.UUID())
+
+
+class ContactGuestsResultSchema(OutputSchema):
+    added_count = fields.Integer()
+    duplicate_count = fields.Integer()

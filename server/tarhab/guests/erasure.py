@@ -1,0 +1,32 @@
+"""Erases one guest's personal data. The row stays as a tombstone, which phones sync."""
+
+from uuid import UUID
+
+from tarhab.checkin.erasure import erase_guest_scans
+from tarhab.core.clock import get_now
+from tarhab.core.idempotency import delete_responses_containing
+from tarhab.guests.models import GuestStatus, generate_token
+from tarhab.guests.operations import lock_guest
+from tarhab.guests.revisions import advance_guest_revision
+from tarhab.guests.seats import get_ticket_type, release_seat
+
+
+def erase_guest(guest_id: UUID) -> None:
+    """Also frees the seat and voids the ticket. An issued invoice stays, as tax law requires."""
+    event, guest = lock_guest(guest_id)
+    erase_guest_scans(guest)
+    delete_responses_containing(str(guest.id))
+    if guest.status == GuestStatus.REGISTERED:
+        release_seat(event, get_ticket_type(event, guest.ticket_type_id))
+        if guest.checked_in_at:
+            event.arrived_count -= 1
+
+    guest.name = guest.search_text = ""
+    guest.email = guest.phone = guest.company = guest.contact_id = guest.language = None
+    guest.checked_in_at = guest.checked_in_by = guest.checked_in_device_name = None
+    guest.answers = {}
+    guest.qr_token, guest.ticket_token = generate_token(), generate_token()
+    guest.status = GuestStatus.CANCELLED
+    guest.payment_due = False
+    guest.erased_at = get_now()
+    guest.revision = advance_guest_revision(event)

@@ -9,7 +9,7 @@ from tarhab.core.database import db
 from tarhab.guests.bulk import NewGuest
 from tarhab.mail.jobs import send_queued_emails
 from tarhab.mail.models import OutgoingEmail
-from tarhab.tickets.emails import _TICKET_KIND as TICKET_EMAIL_KIND
+from tarhab.tickets.emails import TICKET_EMAIL_KIND
 
 
 def queue_ticket_emails(guests: Iterable[NewGuest]) -> None:

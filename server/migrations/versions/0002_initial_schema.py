@@ -821,6 +821,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("contact_id IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_guests_event_id_email"),
+        "guests",
+        ["event_id", "email"],
+        unique=False,
+        postgresql_where=sa.text("email IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_guests_event_id_revision_id"),
         "guests",
         ["event_id", "revision", "id"],

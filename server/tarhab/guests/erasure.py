@@ -9,12 +9,14 @@ from tarhab.guests.models import GuestStatus, generate_token
 from tarhab.guests.operations import lock_guest
 from tarhab.guests.revisions import advance_guest_revision
 from tarhab.guests.seats import get_ticket_type, release_seat
+from tarhab.messaging.erasure import erase_guest_messages
 
 
 def erase_guest(guest_id: UUID) -> None:
     """Also frees the seat and voids the ticket. An issued invoice stays, as tax law requires."""
     event, guest = lock_guest(guest_id)
     erase_guest_scans(guest)
+    erase_guest_messages(guest)
     delete_responses_containing(str(guest.id))
     if guest.status == GuestStatus.REGISTERED:
         release_seat(event, get_ticket_type(event, guest.ticket_type_id))

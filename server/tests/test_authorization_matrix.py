@@ -6,26 +6,15 @@ import re
 import pytest
 
 from dev.openapi import OPENAPI_PATH
-from tarhab.core.discovery import import_matching_modules
 from tests.support.api import Api, add_member
 from tests.support.matrix import ALL_ROLES, ANYONE
+from tests.support.records import AUTHORIZATION_MODULES, RecordIds
 
-MODULES = import_matching_modules("tests", "*/authorization.py")
-RECORDS = {name: create for module in MODULES for name, create in module.RECORDS.items()}
-OPERATIONS = {name: case for module in MODULES for name, case in module.OPERATIONS.items()}
+OPERATIONS = {
+    name: case for module in AUTHORIZATION_MODULES for name, case in module.OPERATIONS.items()
+}
 PROTECTED_NAMES = [name for name, case in OPERATIONS.items() if case.roles != ANYONE]
 PLACEHOLDER_ID = "00000000-0000-4000-8000-000000000000"
-
-
-class RecordIds(dict):
-    """The ids of one workspace's records, each created at its first use."""
-
-    def __init__(self, owner):
-        self.owner = owner
-
-    def __missing__(self, name):
-        self[name] = RECORDS[name](self.owner, self)
-        return self[name]
 
 
 class PlaceholderIds(dict):

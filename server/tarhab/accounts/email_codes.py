@@ -23,17 +23,22 @@ _UNUSED_CODE_WINDOW = timedelta(minutes=15)
 
 
 def send_sign_in_code(email: str) -> None:
+    send_code(email, _("Enter this code in the app to sign in:"))
+
+
+def send_code(email: str, instruction: str) -> None:
     """Send the code within the request, because a queued email would have to store it."""
-    code = issue_code(email)
+    code = _issue_code(email)
     subject = _("%(code)s is your Tarhab code", code=code)
+    content = render_email("accounts/code", email, subject, code=code, instruction=instruction)
     try:
-        send_email(get_settings(), render_email("accounts/sign_in_code", email, subject, code=code))
+        send_email(get_settings(), content)
     except DeliveryError as error:
         message = _("We couldn’t send the code. Check the address, or try again in a moment.")
         raise ApiError(503, "email_not_sent", message) from error
 
 
-def issue_code(email: str) -> str:
+def _issue_code(email: str) -> str:
     _lock_email(email)
     is_recent = SignInCode.created_at > get_now() - _UNUSED_CODE_WINDOW
     unused_count = db.session.execute(

@@ -4,15 +4,14 @@ from tarhab.accounts import operations, schemas
 from tarhab.accounts.access import get_principal, require_user
 from tarhab.accounts.email_codes import send_sign_in_code
 from tarhab.accounts.sessions import end_session
-from tarhab.config import get_settings
-from tarhab.core.rate_limits import limiter
+from tarhab.core.rate_limits import limit_codes_per_address
 from tarhab.core.records import Values
 
 blueprint = Blueprint("accounts", __name__)
 
 
 @blueprint.post("/auth/email-code")
-@limiter.limit(lambda: f"{get_settings().sign_in_codes_per_hour} per hour")
+@limit_codes_per_address
 @blueprint.arguments(schemas.EmailCodeRequestSchema)
 @blueprint.response(204)
 def request_email_code(values: Values) -> None:

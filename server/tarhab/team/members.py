@@ -75,7 +75,7 @@ def remove_member(member_id: UUID, assignee_id: UUID | None = None) -> Member:
     # An invitation carries its sender's authority, which ends here.
     db.session.execute(delete(Invitation).filter_by(invited_by_id=member.id))
     db.session.execute(delete(StoredResponse).filter_by(user_id=member.user_id))
-    member.user_id = None
+    member.former_user_id, member.user_id = member.user_id, None
     member.push_token = None
     return member
 

@@ -79,6 +79,8 @@ class Member(WorkspaceScoped, Base):
     __table_args__ = (UniqueConstraint("user_id", "workspace_id"),)
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # Lets account deletion find and anonymize the memberships that ended earlier.
+    former_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     role: Mapped[Role]
     display_name: Mapped[str]
     push_token: Mapped[str | None]

@@ -1,0 +1,124 @@
+"""The zip archive that the owner of a deleted workspace gets by email."""
+
+import json
+import mimetypes
+from collections.abc import Iterator
+from datetime import date, timedelta
+from decimal import Decimal
+from pathlib import Path
+from typing import Any
+from uuid import UUID
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
+
+from flask import current_app
+from flask_babel import force_locale
+from flask_babel import gettext as _
+from sqlalchemy import ColumnElement, Table, select
+
+from tarhab.adapters.media_storage import open_media_storage
+from tarhab.adapters.smtp import Email
+from tarhab.config import get_settings
+from tarhab.core.background import schedule_job
+from tarhab.core.clock import get_now
+from tarhab.core.csv_export import CsvCell, encode_csv
+from tarhab.core.database import db
+from tarhab.core.errors import NotFoundError
+from tarhab.core.records import get_record
+from tarhab.core.tenancy import across_workspaces, activate_workspace
+from tarhab.deletion.models import WorkspaceExport
+from tarhab.deletion.tables import EXPORTED_TABLES
+from tarhab.mail.jobs import queue_email, register_composer
+from tarhab.mail.rendering import render_email
+from tarhab.media.models import Media
+from tarhab.media.operations import get_media_path
+from tarhab.workspaces.models import Workspace, get_active_workspace
+
+_EMAIL_KIND = "workspace_export"
+_INTERNAL_COLUMNS = ("workspace_id", "user_id", "former_user_id", "search_text", "revision")
+_ROWS_PER_FETCH = 2000
+
+
+@schedule_job(timedelta(minutes=5))
+def build_pending_exports() -> None:
+    is_pending = WorkspaceExport.ready_at.is_(None)
+    for export_id in db.session.scalars(
+        across_workspaces(select(WorkspaceExport.id).where(is_pending))
+    ).all():
+        # A new context gives a new database session, which each workspace needs.
+        with current_app.app_context():
+            claim = select(WorkspaceExport).where(WorkspaceExport.id == export_id, is_pending)
+            export = db.session.scalar(across_workspaces(claim.with_for_update(skip_locked=True)))
+            if export is not None:
+                _build_export(export)
+                db.session.commit()
+
+
+def find_export_path(token: str) -> Path:
+    statement = select(WorkspaceExport).where(
+        WorkspaceExport.token == token, WorkspaceExport.ready_at.is_not(None)
+    )
+    export = db.session.scalar(across_workspaces(statement))
+    if export is None:
+        raise NotFoundError()
+    return open_media_storage(export.workspace_id).get_path(export.id)
+
+
+def _build_export(export: WorkspaceExport) -> None:
+    activate_workspace(db.session.get_one(Workspace, export.workspace_id))
+    path = open_media_storage(export.workspace_id).prepare_path(export.id)
+    with ZipFile(path, "w", ZIP_DEFLATED) as archive:
+        workspaces = db.metadata.tables["workspaces"]
+        _write_table(archive, workspaces, workspaces.c.id == export.workspace_id)
+        for name in EXPORTED_TABLES:
+            table = db.metadata.tables[name]
+            _write_table(archive, table, table.c.workspace_id == export.workspace_id)
+        _write_images(archive)
+    export.ready_at = get_now()
+    queue_email(_EMAIL_KIND, export.id)
+
+
+def _write_table(archive: ZipFile, table: Table, condition: ColumnElement[bool]) -> None:
+    with archive.open(f"{table.name}.csv", "w", force_zip64=True) as target:
+        target.writelines(encode_csv(_iterate_rows(table, condition)))
+
+
+def _iterate_rows(table: Table, condition: ColumnElement[bool]) -> Iterator[list[CsvCell]]:
+    columns = [
+        column
+        for column in table.c
+        if column.name not in _INTERNAL_COLUMNS and not column.name.endswith("token")
+    ]
+    yield [column.name for column in columns]
+    statement = select(*columns).where(condition).order_by(table.c.created_at)
+    for row in db.session.execute(statement.execution_options(yield_per=_ROWS_PER_FETCH)):
+        yield [_convert_to_cell(value) for value in row]
+
+
+def _convert_to_cell(value: Any) -> CsvCell:
+    if value is None or isinstance(value, int | Decimal):
+        return value
+    if isinstance(value, date):
+        return value.isoformat()
+    if isinstance(value, dict | list):
+        return json.dumps(value, ensure_ascii=False)
+    return str(value)
+
+
+def _write_images(archive: ZipFile) -> None:
+    for media in db.session.scalars(select(Media)):
+        name = f"{media.purpose}s/{media.id}{mimetypes.guess_extension(media.content_type)}"
+        archive.write(get_media_path(media), name, ZIP_STORED)
+
+
+@register_composer(_EMAIL_KIND)
+def _compose_export_email(export_id: UUID) -> Email:
+    export = get_record(WorkspaceExport, export_id)
+    workspace_name = get_active_workspace().name
+    with force_locale(export.language):
+        return render_email(
+            "deletion/export",
+            export.email,
+            _("Your export of %(workspace)s is ready", workspace=workspace_name),
+            workspace=workspace_name,
+            url=f"{get_settings().public_url}/exports/{export.token}",
+        )

@@ -1,0 +1,41 @@
+"""What happens to each workspace table on deletion. A test requires every table to be listed."""
+
+from sqlalchemy import Table
+
+from tarhab.core.database import db
+
+# Written to the export, one CSV file each.
+EXPORTED_TABLES = (
+    "contacts",
+    "events",
+    "expenses",
+    "form_fields",
+    "guests",
+    "invoices",
+    "members",
+    "microsites",
+    "payments",
+    "quotations",
+    "tasks",
+    "ticket_types",
+)
+
+# Credentials and bookkeeping, which the export leaves out.
+INTERNAL_TABLES = (
+    "invitations",
+    "media",
+    "outgoing_emails",
+    "stored_responses",
+    "workspace_exports",
+)
+
+# Outlive the purge until the legal retention ends.
+RETAINED_TABLES = ("invoices",)
+
+# Outlive the purge while an e-invoice still waits to be submitted.
+SUBMISSION_TABLES = ()
+
+
+def list_workspace_tables() -> list[Table]:
+    """Return the tables that have a `workspace_id`, each after the tables that it references."""
+    return [table for table in db.metadata.sorted_tables if "workspace_id" in table.c]

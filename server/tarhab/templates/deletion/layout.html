@@ -1,0 +1,2 @@
+{% extends "pages/card.html" %}
+{% block title %}{{ _("Delete your Tarhab account") }}{% endblock %}

@@ -1,5 +1,7 @@
+import { Asset } from 'expo-asset';
+
 import type { FileStorage } from '../../src/services/FileStorage';
-import { readLocalFile } from './localFiles';
+import { encodeBase64, readLocalFile } from './localFiles';
 
 // One IndexedDB record per file, keyed by its path. localStorage would hold only about 5 MB.
 const STORE_NAME = 'files';
@@ -65,6 +67,11 @@ export const fakeFileStorage: FileStorage = {
   async getFileUri(path) {
     const content = await readRecord(path);
     return content === undefined ? null : URL.createObjectURL(new Blob([content]));
+  },
+
+  async readAssetAsBase64(assetModule) {
+    const response = await fetch(Asset.fromModule(assetModule).uri);
+    return encodeBase64(await response.blob());
   },
 
   createUploadPart: readLocalFile,

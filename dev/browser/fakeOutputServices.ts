@@ -3,19 +3,10 @@ import type { Printer } from '../../src/services/Printer';
 import type { ScanFeedback } from '../../src/services/ScanFeedback';
 import type { ShareService } from '../../src/services/ShareService';
 import { recordOutput } from './deviceStores';
-import { readLocalFile, toLocalFile } from './localFiles';
+import { encodeBase64, readLocalFile, toLocalFile } from './localFiles';
 import type { PrintJob } from './TestBridge';
 
 const printJobsByPdfUri = new Map<string, PrintJob>();
-
-function encodeBase64(file: File): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).replace(/^.*,/, ''));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(file);
-  });
-}
 
 async function shareFile(file: LocalFile): Promise<void> {
   recordOutput('sharedItems', {

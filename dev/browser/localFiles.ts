@@ -8,3 +8,12 @@ export async function readLocalFile({ uri, name, mimeType }: LocalFile): Promise
   const response = await fetch(uri);
   return new File([await response.blob()], name, { type: mimeType });
 }
+
+export function encodeBase64(file: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).replace(/^.*,/, ''));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(file);
+  });
+}

@@ -22,6 +22,8 @@ export interface FileStorage {
    * not the URI: iOS moves the app's directory during an update.
    */
   getFileUri(path: string): Promise<string | null>;
+  /** The content of a bundled file, such as a font. `assetModule` is the result of `require`. */
+  readAssetAsBase64(assetModule: number): Promise<string>;
   /** The value for `formData.append('file', part)`. It carries the file's name and MIME type. */
   createUploadPart(file: LocalFile): Promise<Blob>;
 }

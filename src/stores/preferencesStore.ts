@@ -15,14 +15,19 @@ interface Preferences {
   theme: ThemePreference;
   /** Identifies this phone on scans, such as "North door". */
   deviceName: string | null;
+  /** A key of `BADGE_SIZES`: the stock in this phone's printer. Null is the default size. */
+  badgeSize: string | null;
 }
 
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ language: null, theme: 'system', deviceName: null }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({ language: null, theme: 'system', deviceName: null, badgeSize: null }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );
 
 /** Applies `changes` at once, and resolves when they are in storage. */

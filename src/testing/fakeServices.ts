@@ -29,6 +29,7 @@ function createFakeFileStorage(): FakeServices['fileStorage'] {
       listDescendants(directory).forEach((path) => files.delete(path)),
     importFile: async (file, path) => void files.set(path, file.uri),
     getFileUri: async (path) => (files.has(path) ? `file:///${path}` : null),
+    readAssetAsBase64: async () => btoa('asset'),
     createUploadPart: async (file) => new Blob([file.uri], { type: file.mimeType }),
   };
 }

@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStorage } from '../FileStorage';
@@ -69,6 +70,12 @@ export const fileStorage: FileStorage = {
   async getFileUri(path) {
     const [file] = findFileVersions(path);
     return file?.uri ?? null;
+  },
+
+  // In a release build this copies the asset out of the app's package and needs no network.
+  async readAssetAsBase64(assetModule) {
+    const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
+    return new File(localUri ?? uri).base64();
   },
 
   // React Native's FormData streams a file described by this object, which its types omit.

@@ -122,9 +122,16 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("former_user_id", sa.Uuid(), nullable=True),
         sa.Column("role", sa.String(length=32), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("push_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["former_user_id"],
+            ["users.id"],
+            name=op.f("fk_members_former_user_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_members_user_id"), ondelete="SET NULL"
         ),
@@ -311,6 +318,28 @@ def upgrade() -> None:
             "workspace_id", "id", name=op.f("uq_whatsapp_accounts_workspace_id_id")
         ),
         sa.UniqueConstraint("workspace_id", name=op.f("uq_whatsapp_accounts_workspace_id")),
+    )
+    op.create_table(
+        "workspace_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("language", sa.String(length=32), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_workspace_exports_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workspace_exports")),
+        sa.UniqueConstraint("token", name=op.f("uq_workspace_exports_token")),
+        sa.UniqueConstraint(
+            "workspace_id", "id", name=op.f("uq_workspace_exports_workspace_id_id")
+        ),
+        sa.UniqueConstraint("workspace_id", name=op.f("uq_workspace_exports_workspace_id")),
     )
     op.create_table(
         "events",
@@ -1151,6 +1180,7 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_table("invitations")
     op.drop_table("events")
+    op.drop_table("workspace_exports")
     op.drop_table("whatsapp_accounts")
     op.drop_table("user_sessions")
     op.drop_table("stored_responses")

@@ -13,10 +13,14 @@ EXPORTED_TABLES = (
     "guests",
     "invoices",
     "members",
+    "message_sends",
+    "message_templates",
+    "messages",
     "microsites",
     "payments",
     "quotations",
     "tasks",
+    "ticket_invoices",
     "ticket_types",
 )
 
@@ -24,8 +28,10 @@ EXPORTED_TABLES = (
 INTERNAL_TABLES = (
     "invitations",
     "media",
+    "number_counters",
     "outgoing_emails",
     "stored_responses",
+    "whatsapp_accounts",
     "workspace_exports",
 )
 

@@ -44,9 +44,7 @@ class DocumentInputFields:
     notes = Text(2000, multiline=True, allow_none=True)
 
 
-class DocumentSummaryFields:
-    id = fields.UUID()
-    number = fields.String()
+class TotalsSchema(OutputSchema):
     subtotal = Money()
     vat_total = Money()
     total = Money()

@@ -7,8 +7,8 @@ from uuid import UUID
 from flask_babel import gettext as _
 
 from tarhab.core.errors import InvalidInputError, RuleError
-from tarhab.core.money import Totals, calculate_vat
-from tarhab.core.records import Values, lock_record
+from tarhab.core.money import Totals, calculate_vat, sum_totals
+from tarhab.core.records import Values, get_record, lock_record
 from tarhab.core.tenancy import get_tenant
 from tarhab.documents.lines import Line
 from tarhab.documents.parties import Party, build_buyer
@@ -38,6 +38,13 @@ def issue_credit_note(invoice_id: UUID, values: Values) -> Invoice:
     invoice.vat_credited += credit_note.vat_total
     invoice.update_status()
     return credit_note
+
+
+def preview_credit_note(invoice_id: UUID, values: Values) -> Totals:
+    invoice = get_record(Invoice, invoice_id)
+    _require_creditable(invoice)
+    lines = _build_credit_lines(invoice, values.get("lines"))
+    return sum_totals(Totals(line.net_amount, line.vat_amount) for line in lines)
 
 
 def calculate_uncredited_amounts(invoice: Invoice) -> list[Totals]:

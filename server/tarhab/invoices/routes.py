@@ -3,8 +3,10 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from tarhab.accounts.access import require_roles
+from tarhab.core.money import Totals
 from tarhab.core.pagination import Page
 from tarhab.core.records import Values, get_record
+from tarhab.documents.schemas import TotalsSchema
 from tarhab.invoices import credit_notes, operations, payments, schemas
 from tarhab.invoices.models import Invoice, Payment
 from tarhab.workspaces.models import MANAGERS
@@ -53,6 +55,15 @@ def get_invoice(invoice_id: UUID) -> Invoice:
 def issue_credit_note(values: Values, invoice_id: UUID) -> Invoice:
     """Credit all or part of an invoice, and get the credit note."""
     return credit_notes.issue_credit_note(invoice_id, values)
+
+
+@blueprint.post("/invoices/<uuid:invoice_id>/credit-notes/preview")
+@require_roles(MANAGERS, store_response=False)
+@blueprint.arguments(schemas.CreditNoteCreateSchema)
+@blueprint.response(200, TotalsSchema)
+def preview_credit_note(values: Values, invoice_id: UUID) -> Totals:
+    """Get the totals that a credit note would have, without issuing it."""
+    return credit_notes.preview_credit_note(invoice_id, values)
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/payments")

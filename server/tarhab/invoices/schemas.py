@@ -16,9 +16,9 @@ from tarhab.documents.lines import MAX_LINE_COUNT
 from tarhab.documents.schemas import (
     DocumentInputFields,
     DocumentReferenceSchema,
-    DocumentSummaryFields,
     LineSchema,
     PartySchema,
+    TotalsSchema,
 )
 from tarhab.einvoicing.models import SubmissionStatus
 from tarhab.einvoicing.schemas import EInvoiceSchema
@@ -106,7 +106,7 @@ class PaymentPageSchema(PageSchema):
     items = fields.List(fields.Nested(ListedPaymentSchema))
 
 
-class InvoiceSummarySchema(DocumentSummaryFields, OutputSchema):
+class InvoiceSummarySchema(DocumentReferenceSchema, TotalsSchema):
     kind = Choice(InvoiceKind)
     status = Choice(InvoiceStatus)
     submission_status = Choice(SubmissionStatus, allow_none=True)

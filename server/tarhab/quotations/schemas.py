@@ -10,7 +10,6 @@ from tarhab.core.schemas import (
     CreateSchema,
     InputSchema,
     NamedRecordSchema,
-    OutputSchema,
     PageSchema,
     PatchSchema,
     SearchQuerySchema,
@@ -18,8 +17,8 @@ from tarhab.core.schemas import (
 from tarhab.documents.schemas import (
     DocumentInputFields,
     DocumentReferenceSchema,
-    DocumentSummaryFields,
     LineSchema,
+    TotalsSchema,
 )
 from tarhab.quotations.models import Quotation, QuotationStatus
 
@@ -53,7 +52,7 @@ class QuotationDeclineSchema(InputSchema):
     reason = Text(500, multiline=True, allow_none=True)
 
 
-class QuotationSummarySchema(DocumentSummaryFields, OutputSchema):
+class QuotationSummarySchema(DocumentReferenceSchema, TotalsSchema):
     status = Choice(QuotationStatus, attribute="current_status")
     client = fields.Nested(ContactSummarySchema)
     event = fields.Nested(NamedRecordSchema)

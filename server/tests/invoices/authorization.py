@@ -27,6 +27,9 @@ OPERATIONS = {
     "POST /invoices/{invoice_id}/credit-notes": Operation(
         MANAGERS, body=lambda ids: build_credit_note()
     ),
+    "POST /invoices/{invoice_id}/credit-notes/preview": Operation(
+        MANAGERS, body=lambda ids: build_credit_note()
+    ),
     "POST /invoices/{invoice_id}/payments": Operation(
         MANAGERS, body=lambda ids: build_payment("100")
     ),

@@ -20,8 +20,6 @@ RECORDS = {
 PENDING = {"quotation_id": "pending_quotation_id"}
 
 OPERATIONS = {
-    "GET /line-suggestions": Operation(MANAGERS),
-    "GET /vat-exemptions": Operation(MANAGERS),
     "GET /quotations": Operation(MANAGERS, query=build_references),
     "POST /quotations": Operation(
         MANAGERS, body=lambda ids: {**build_references(ids), "lines": [build_line()]}

@@ -1,7 +1,7 @@
 from marshmallow import fields
 
-from tarhab.contacts.models import ContactKind
-from tarhab.core.fields import BoundedList, Choice, Email, Phone, Text
+from tarhab.contacts.models import ContactKind, TimelineKind
+from tarhab.core.fields import BoundedList, Choice, Email, Money, Phone, Text
 from tarhab.core.schemas import (
     CreateSchema,
     OutputSchema,
@@ -9,7 +9,7 @@ from tarhab.core.schemas import (
     PatchSchema,
     SearchQuerySchema,
 )
-from tarhab.workspaces.schemas import LegalIdentityFields
+from tarhab.workspaces.schemas import Country, LegalIdentityFields
 
 
 class ContactFields(LegalIdentityFields):
@@ -18,6 +18,7 @@ class ContactFields(LegalIdentityFields):
     company = Text(120, allow_none=True)
     email = Email(allow_none=True)
     phone = Phone(allow_none=True)
+    country = Country(2, allow_none=True)
     is_business = fields.Boolean()
     tags = BoundedList(Text(40), 20)
 
@@ -31,7 +32,8 @@ class ContactPatchSchema(ContactFields, PatchSchema):
 
 
 class ContactQuerySchema(SearchQuerySchema):
-    kind = Choice(ContactKind)
+    kind = BoundedList(Choice(ContactKind), len(ContactKind))
+    tag = Text(40, allow_none=True)
 
 
 class ContactSchema(ContactFields, OutputSchema):
@@ -45,5 +47,53 @@ class ContactSummarySchema(OutputSchema):
     company = fields.String(allow_none=True)
 
 
+class ContactCountsSchema(OutputSchema):
+    lead = fields.Integer()
+    client = fields.Integer()
+    vendor = fields.Integer()
+
+
 class ContactPageSchema(PageSchema):
     items = fields.List(fields.Nested(ContactSchema))
+    counts = fields.Nested(ContactCountsSchema)
+
+
+class ContactTotalsSchema(OutputSchema):
+    invoiced = Money(metadata={"description": "Invoice totals, less credit notes."})
+    outstanding = Money()
+    spent = Money(metadata={"description": "Approved expenses with this vendor, with VAT."})
+
+
+class NoteCreateSchema(CreateSchema):
+    text = Text(2000, multiline=True, required=True)
+
+
+class NoteSchema(OutputSchema):
+    id = fields.UUID()
+    contact_id = fields.UUID()
+    author_id = fields.UUID()
+    text = fields.String()
+    created_at = fields.AwareDateTime()
+
+
+class TimelineItemSchema(OutputSchema):
+    id = fields.UUID()
+    kind = Choice(TimelineKind)
+    occurred_at = fields.AwareDateTime()
+    target_id = fields.UUID(
+        metadata={"description": "A payment's invoice, a message's event, or else `id`."}
+    )
+    text = fields.String(
+        metadata={"description": "The note, document number, expense category or event name."}
+    )
+    status = fields.String(
+        allow_none=True,
+        metadata={"description": "The record's status, or a payment's method."},
+    )
+    amount = Money(allow_none=True)
+    author_id = fields.UUID(allow_none=True)
+    author_name = fields.String(allow_none=True)
+
+
+class TimelinePageSchema(PageSchema):
+    items = fields.List(fields.Nested(TimelineItemSchema))

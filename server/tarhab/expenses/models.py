@@ -4,11 +4,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, relationship
 
 from tarhab.approvals.models import Approvable
+from tarhab.contacts.models import Contact
 from tarhab.core.database import Base
 from tarhab.core.tenancy import WorkspaceScoped, build_reference
+from tarhab.events.models import Event
+from tarhab.workspaces.models import Member
 
 
 class ExpenseStatus(StrEnum):
@@ -27,6 +30,7 @@ class Expense(Approvable, WorkspaceScoped, Base):
         Index(None, "event_id"),
         Index(None, "vendor_id"),
         Index(None, "workspace_id", "expense_date"),
+        Index(None, "created_by_id", "expense_date"),
     )
 
     event_id: Mapped[UUID]
@@ -41,3 +45,20 @@ class Expense(Approvable, WorkspaceScoped, Base):
     amount: Mapped[Decimal]
     vat_amount: Mapped[Decimal]
     status: Mapped[ExpenseStatus]
+
+    event: Mapped[Event] = relationship(
+        primaryjoin="foreign(Expense.event_id) == Event.id", viewonly=True
+    )
+    vendor: Mapped[Contact | None] = relationship(
+        primaryjoin="foreign(Expense.vendor_id) == Contact.id", viewonly=True
+    )
+    created_by: Mapped[Member] = relationship(
+        primaryjoin="foreign(Expense.created_by_id) == Member.id", viewonly=True
+    )
+    approved_by: Mapped[Member | None] = relationship(
+        primaryjoin="foreign(Expense.approved_by_id) == Member.id", viewonly=True
+    )
+
+    @property
+    def author_ids(self) -> tuple[UUID, UUID | None]:
+        return self.created_by_id, self.submitted_by_id

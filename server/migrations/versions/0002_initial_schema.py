@@ -83,6 +83,7 @@ def upgrade() -> None:
         sa.Column("company", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=True),
         sa.Column("is_business", sa.Boolean(), nullable=False),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
@@ -109,6 +110,12 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_contacts_workspace_id_kind_search_text_id"),
+        "contacts",
+        ["workspace_id", "kind", "search_text", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_contacts_workspace_id_search_text_id"),
@@ -342,6 +349,37 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", name=op.f("uq_workspace_exports_workspace_id")),
     )
     op.create_table(
+        "activity_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "author_id"],
+            ["members.workspace_id", "members.id"],
+            name=op.f("fk_activity_notes_workspace_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "contact_id"],
+            ["contacts.workspace_id", "contacts.id"],
+            name=op.f("fk_activity_notes_workspace_id_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_activity_notes_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_notes")),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_activity_notes_workspace_id_id")),
+    )
+    op.create_index(
+        op.f("ix_activity_notes_contact_id"), "activity_notes", ["contact_id"], unique=False
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -477,6 +515,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_expenses_workspace_id_id")),
+    )
+    op.create_index(
+        op.f("ix_expenses_created_by_id_expense_date"),
+        "expenses",
+        ["created_by_id", "expense_date"],
+        unique=False,
     )
     op.create_index(op.f("ix_expenses_event_id"), "expenses", ["event_id"], unique=False)
     op.create_index(op.f("ix_expenses_vendor_id"), "expenses", ["vendor_id"], unique=False)
@@ -1180,6 +1224,7 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_table("invitations")
     op.drop_table("events")
+    op.drop_table("activity_notes")
     op.drop_table("workspace_exports")
     op.drop_table("whatsapp_accounts")
     op.drop_table("user_sessions")

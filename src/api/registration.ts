@@ -62,3 +62,16 @@ export function useReorderFormFields(eventId: string) {
     }),
   );
 }
+
+export function useTicketPayment(guestId: string, enabled: boolean) {
+  return useApiQuery(
+    '/guests/{guest_id}/payment',
+    enabled ? { path: { guest_id: guestId } } : null,
+  );
+}
+
+export function useRecordTicketPayment(guestId: string) {
+  return useApiMutation((body: RequestBody<'post', '/guests/{guest_id}/payment'>) =>
+    sendRequest('post', '/guests/{guest_id}/payment', { path: { guest_id: guestId }, body }),
+  );
+}

@@ -1,5 +1,10 @@
+import MicrositeEditorScreen from '../../screens/microsite/MicrositeEditorScreen';
 import { RootStack } from '../RootStack';
 
-export type MicrositeParamList = Record<never, never>;
+export type MicrositeParamList = { MicrositeEditor: { eventId: string } };
 
-export const micrositeRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const micrositeRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="MicrositeEditor" component={MicrositeEditorScreen} />
+  </RootStack.Group>
+);

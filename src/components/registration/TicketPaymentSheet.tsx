@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useRecordTicketPayment } from '../../api/registration';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useWorkspace } from '../../hooks/useSession';
+import { FormSegmentedField, FormSheet, FormTextField, optionalText } from '../form';
+import { LabelValueRow, useToast } from '../ui';
+
+const PAYMENT_METHODS = ['transfer', 'cash', 'card', 'other'] as const;
+
+const schema = z.object({ method: z.enum(PAYMENT_METHODS), note: optionalText(500) });
+
+type Props = { guestId: string; amountDue: string; onClose: () => void };
+
+export default function TicketPaymentSheet({ guestId, amountDue, onClose }: Props) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { currency } = useWorkspace();
+  const showToast = useToast();
+  const recordPayment = useRecordTicketPayment(guestId);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { method: 'transfer', note: '' },
+  });
+
+  async function handleSubmit(values: z.output<typeof schema>) {
+    await recordPayment.mutateAsync(values);
+    showToast(t('registration.payment.recorded'));
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('registration.payment.record')}
+      subtitle={t('registration.payment.record_hint')}
+      submitLabel={t('registration.payment.submit')}
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <LabelValueRow
+        label={t('registration.payment.amount_due')}
+        value={formatMoney(amountDue, currency)}
+        emphasized
+      />
+      <FormSegmentedField
+        control={form.control}
+        name="method"
+        label={t('registration.payment.method')}
+        options={PAYMENT_METHODS.map((value) => ({
+          value,
+          label: t(`registration.payment.methods.${value}`),
+        }))}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('registration.payment.note')}
+        optional
+      />
+    </FormSheet>
+  );
+}

@@ -102,6 +102,7 @@ export default function FormFieldSheet({ eventId, field, onClose }: Props) {
                 {FORM_FIELD_KINDS.map((kind) => (
                   <Chip
                     key={kind}
+                    role="radio"
                     icon={KIND_ICONS[kind]}
                     label={t(`registration.form.kinds.${kind}`)}
                     selected={kind === selectedKind}

@@ -23,7 +23,7 @@ export default function TicketPaymentSheet({ guestId, amountDue, onClose }: Prop
   const recordPayment = useRecordTicketPayment(guestId);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { method: 'transfer', note: '' },
+    defaultValues: { method: 'transfer' as const, note: '' },
   });
 
   async function handleSubmit(values: z.output<typeof schema>) {

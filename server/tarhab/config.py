@@ -21,6 +21,7 @@ class Settings:
     public_url: str
     media_directory: Path
     mail_from: str
+    privacy_email: str | None = None
     smtp_host: str
     smtp_port: int = 587
     smtp_security: SmtpSecurity = "starttls"
@@ -58,6 +59,7 @@ class _EnvironmentSchema(Schema):
     public_url = fields.Url(required=True, schemes={"https"})
     media_directory = fields.String(required=True)
     mail_from = fields.Email(required=True)
+    privacy_email = fields.Email()
     smtp_host = fields.String(required=True)
     smtp_port = fields.Integer()
     smtp_security = fields.String(validate=validate.OneOf(["starttls", "tls", "none"]))

@@ -1,10 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../services/ServicesContext';
 import { useSessionStore } from '../stores/sessionStore';
 import { useApiMutation, useApiQuery } from './hooks';
 import { sendRequest, type RequestBody } from './sendRequest';
-import { refreshSession, startSession } from './session';
+import { refreshSession } from './session';
+import { exchangeGrant, type SsoGrant } from './sso';
+import { useTokenMutation } from './useTokenMutation';
 
 /** Keeps the session store current: at start-up, on focus, on reconnect and after each write. */
 export function useSessionRefresh() {
@@ -22,27 +24,18 @@ export function useSessionRefresh() {
 /** A repeat would send a second email, or spend another attempt on a code that works once. */
 const SINGLE_ATTEMPT = { retryCount: 0 };
 
-function useTokenMutation<Variables>(
-  requestToken: (variables: Variables) => Promise<{ token: string }>,
-) {
-  const services = useServices();
-  return useMutation({
-    mutationFn: async (variables: Variables) => {
-      const { token } = await requestToken(variables);
-      await startSession(services, token);
-    },
-  });
-}
-
 export function useRequestCode() {
   return useApiMutation((email: string) =>
     sendRequest('post', '/auth/email-code', { body: { email }, ...SINGLE_ATTEMPT }),
   );
 }
 
-export function useVerifyCode() {
-  return useTokenMutation((body: RequestBody<'post', '/auth/verify'>) =>
-    sendRequest('post', '/auth/verify', { body, ...SINGLE_ATTEMPT }),
+/** With `ssoGrant`, the code also links that single sign-on identity to the account. */
+export function useVerifyCode(ssoGrant?: SsoGrant) {
+  return useTokenMutation<{ token: string | null }, RequestBody<'post', '/auth/verify'>>((body) =>
+    ssoGrant
+      ? exchangeGrant({ ...ssoGrant, emailCode: body.code })
+      : sendRequest('post', '/auth/verify', { body, ...SINGLE_ATTEMPT }),
   );
 }
 

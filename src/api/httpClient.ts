@@ -63,6 +63,10 @@ export function configureHttpClient(apiUrl: string, onUnauthorized: Unauthorized
   handleUnauthorized = onUnauthorized;
 }
 
+export function getApiUrl(): string {
+  return httpClient.defaults.baseURL ?? '';
+}
+
 /**
  * The last write, when it failed without a definite answer. The server may have applied it, so
  * submitting it again reuses its key: a second tap on Record payment cannot record two payments.

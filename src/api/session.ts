@@ -97,6 +97,11 @@ export async function signOut(services: SessionServices): Promise<void> {
     retryCount: 0,
     timeoutMs: SIGN_OUT_TIMEOUT_MS,
   }).catch(() => undefined);
+  await eraseSession(services, userId);
+}
+
+/** Forgets the token, and erases the data of the user `userId` from the phone. */
+export async function eraseSession(services: SessionServices, userId?: string): Promise<void> {
   useSessionStore.setState({ ...SIGNED_OUT_STATE, endReason: null });
   await services.secureStorage.removeItem(SESSION_TOKEN_KEY);
   await eraseScopes(services, (scope) => scope.userId === userId);

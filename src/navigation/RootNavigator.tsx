@@ -10,6 +10,7 @@ import SessionLoadingScreen from '../screens/auth/SessionLoadingScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import VerifyCodeScreen from '../screens/auth/VerifyCodeScreen';
 import WorkspaceSwitcherScreen from '../screens/auth/WorkspaceSwitcherScreen';
+import DeleteAccountScreen from '../screens/team/DeleteAccountScreen';
 import { useServices } from '../services/ServicesContext';
 import { selectSessionStage, useSessionStore, type SessionStage } from '../stores/sessionStore';
 import EventHomeNavigator from './EventHomeNavigator';
@@ -24,6 +25,9 @@ const switcherRoute = (
 const createWorkspaceRoute = (
   <RootStack.Screen name="CreateWorkspace" component={CreateWorkspaceScreen} />
 );
+const deleteAccountRoute = (
+  <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+);
 
 /** The screens that exist at each stage of the session. The first one opens. */
 const ROUTES_BY_STAGE: Record<SessionStage, ReactElement> = {
@@ -35,11 +39,17 @@ const ROUTES_BY_STAGE: Record<SessionStage, ReactElement> = {
   ),
   loading: <RootStack.Screen name="SessionLoading" component={SessionLoadingScreen} />,
   needs_name: <RootStack.Screen name="EnterName" component={EnterNameScreen} />,
-  needs_first_workspace: createWorkspaceRoute,
+  needs_first_workspace: (
+    <>
+      {createWorkspaceRoute}
+      {deleteAccountRoute}
+    </>
+  ),
   needs_workspace_choice: (
     <>
       {switcherRoute}
       {createWorkspaceRoute}
+      {deleteAccountRoute}
     </>
   ),
   ready: (
@@ -52,6 +62,7 @@ const ROUTES_BY_STAGE: Record<SessionStage, ReactElement> = {
       />
       {switcherRoute}
       {createWorkspaceRoute}
+      {deleteAccountRoute}
       {featureRoutes}
     </>
   ),

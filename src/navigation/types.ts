@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { SsoGrant } from '../api/sso';
 import type { FeatureParamList } from './routes';
 
 export type MainTabParamList = {
@@ -23,11 +24,13 @@ export type EventTabParamList = {
 
 export type RootStackParamList = FeatureParamList & {
   SignIn: undefined;
-  VerifyCode: { email: string };
+  /** With `ssoGrant`, the code confirms the email address of a single sign-on. */
+  VerifyCode: { email: string; ssoGrant?: SsoGrant };
   SessionLoading: undefined;
   EnterName: undefined;
   WorkspaceSwitcher: undefined;
   CreateWorkspace: undefined;
+  DeleteAccount: undefined;
   MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
   /** `screen` selects the tab to open. */
   EventHome: { eventId: string; screen?: keyof EventTabParamList };

@@ -62,6 +62,8 @@ export async function preparePhone({
   api.install();
   if (role) {
     if (!api.hasResponder('get', '/me')) api.setBody('get', '/me', buildUser(role));
+    if (!api.hasResponder('get', '/me/invitations'))
+      api.setBody('get', '/me/invitations', { items: [] });
     if (!api.hasResponder('get', '/workspace')) api.setBody('get', '/workspace', buildWorkspace());
     await startSession(services, TEST_TOKEN);
     await refreshSession(services);

@@ -162,9 +162,7 @@ class RowReader:
             case ColumnTarget.TICKET_TYPE:
                 if _get_label_key(text) not in self._ticket_type_ids:
                     raise ValidationError(
-                        _(
-                            "No ticket type has this name. Add it, or skip the column."
-                        )
+                        _("No ticket type has this name. Add it, or skip the column.")
                     )
                 guest.ticket_type_id = self._ticket_type_ids[_get_label_key(text)]
             case field_id:

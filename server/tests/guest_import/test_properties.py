@@ -85,7 +85,7 @@ def test_any_file_gets_a_report_or_a_named_refusal(owner, content):
 
 
 WORDS = (
-    'نورة العتيبي علي بن عبدالله آل سعود Renée Marin, O\'Brien "Zo" Al-Harbi Li Jr. Zoë;'.split()
+    ['نورة', 'العتيبي', 'علي', 'بن', 'عبدالله', 'آل', 'سعود', 'Renée', 'Marin,', "O'Brien", '"Zo"', 'Al-Harbi', 'Li', 'Jr.', 'Zoë;']
 )
 
 

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useReceivedInvitations } from '../../api/team';
 import { useWorkspace } from '../../hooks/useSession';
 import { sizes, spacing } from '../../theme';
-import { AppText, Icon, TabHeader, Touchable } from '../ui';
+import { AppText, Icon, StatusBadge, TabHeader, Touchable } from '../ui';
 
 type Props = { title: string; actions?: ReactNode };
 
@@ -14,6 +15,7 @@ export default function WorkspaceTabHeader({ title, actions }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name } = useWorkspace();
+  const isInvited = !!useReceivedInvitations().data?.items.length;
 
   const switcherButton = (
     <Touchable
@@ -25,6 +27,7 @@ export default function WorkspaceTabHeader({ title, actions }: Props) {
         {name}
       </AppText>
       <Icon name="chevron-down" size={16} color="textSecondary" />
+      {isInvited && <StatusBadge tone="info" label={t('team.received.badge')} />}
     </Touchable>
   );
   return <TabHeader eyebrow={switcherButton} title={title} actions={actions} />;

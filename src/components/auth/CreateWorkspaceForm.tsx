@@ -15,9 +15,10 @@ import {
   FormTextField,
   requiredText,
 } from '../form';
+import ReceivedInvitationList from '../team/ReceivedInvitationList';
 import { AppText } from '../ui';
+import AccountActions from './AccountActions';
 import { getRegionOptions } from './regionOptions';
-import SignOutButton from './SignOutButton';
 import { useLanguageOptions } from './useLanguageOptions';
 
 const SAUDI_ARABIA = 'SA';
@@ -75,6 +76,7 @@ export default function CreateWorkspaceForm({ regions, isFirstWorkspace }: Props
       submitLabel={t('auth.create_workspace.submit')}
       onSubmit={submitWorkspace}
     >
+      {isFirstWorkspace && <ReceivedInvitationList />}
       <AppText color="textSecondary">{t('auth.create_workspace.intro')}</AppText>
       <FormTextField
         control={form.control}
@@ -105,7 +107,7 @@ export default function CreateWorkspaceForm({ regions, isFirstWorkspace }: Props
         label={t('auth.create_workspace.language')}
         options={languageOptions}
       />
-      {isFirstWorkspace && <SignOutButton />}
+      {isFirstWorkspace && <AccountActions />}
     </FormScreen>
   );
 }

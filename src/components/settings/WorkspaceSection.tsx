@@ -42,6 +42,14 @@ export default function WorkspaceSection() {
             onPress={() => navigation.navigate('LegalDetails')}
           />
         )}
+        {canManageWorkspace && (
+          <ListRow
+            icon="account-multiple-outline"
+            title={t('team.members.title')}
+            subtitle={t('team.members.summary')}
+            onPress={() => navigation.navigate('Members')}
+          />
+        )}
       </RowGroup>
     </>
   );

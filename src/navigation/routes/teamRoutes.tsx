@@ -1,5 +1,10 @@
+import MembersScreen from '../../screens/team/MembersScreen';
 import { RootStack } from '../RootStack';
 
-export type TeamParamList = Record<never, never>;
+export type TeamParamList = { Members: undefined };
 
-export const teamRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const teamRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="Members" component={MembersScreen} />
+  </RootStack.Group>
+);

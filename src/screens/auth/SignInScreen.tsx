@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import OfflineBanner from '../../components/app/OfflineBanner';
 import EmailSignInForm from '../../components/auth/EmailSignInForm';
 import SignInHero from '../../components/auth/SignInHero';
+import SingleSignOnButton from '../../components/auth/SingleSignOnButton';
 import { useBottomInset } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
@@ -31,6 +32,9 @@ export default function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) 
         <OfflineBanner />
         <View style={styles.form}>
           <EmailSignInForm onCodeSent={(email) => navigation.navigate('VerifyCode', { email })} />
+          <SingleSignOnButton
+            onCodeSent={(email, ssoGrant) => navigation.navigate('VerifyCode', { email, ssoGrant })}
+          />
         </View>
       </View>
     </KeyboardAwareScrollView>

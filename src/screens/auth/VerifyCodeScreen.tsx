@@ -10,9 +10,9 @@ import type { RootScreenProps } from '../../navigation/types';
 import { isolateLtr } from '../../utils/bidi';
 
 export default function VerifyCodeScreen({ route }: RootScreenProps<'VerifyCode'>) {
-  const { email } = route.params;
+  const { email, ssoGrant } = route.params;
   const { t } = useTranslation();
-  const verifyCode = useVerifyCode();
+  const verifyCode = useVerifyCode(ssoGrant);
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useSessionRefresh, useSwitchWorkspace } from '../../api/accounts';
-import SignOutButton from '../../components/auth/SignOutButton';
+import AccountActions from '../../components/auth/AccountActions';
+import ReceivedInvitationList from '../../components/team/ReceivedInvitationList';
 import {
   Avatar,
   ListRow,
@@ -58,6 +59,7 @@ export default function WorkspaceSwitcherScreen({
   );
   return (
     <Screen header={header} scroll onRefresh={refetch}>
+      <ReceivedInvitationList />
       <RowGroup>
         {memberships.map(({ workspaceId, workspaceName, role }) => (
           <ListRow
@@ -78,7 +80,7 @@ export default function WorkspaceSwitcherScreen({
           onPress={() => navigation.navigate('CreateWorkspace')}
         />
       </RowGroup>
-      {!member && <SignOutButton />}
+      {!member && <AccountActions />}
     </Screen>
   );
 }

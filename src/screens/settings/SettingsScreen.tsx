@@ -1,13 +1,15 @@
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionRefresh } from '../../api/accounts';
 import WorkspaceTabHeader from '../../components/app/WorkspaceTabHeader';
 import SignOutButton from '../../components/auth/SignOutButton';
+import AboutSection from '../../components/settings/AboutSection';
 import PreferencesSection from '../../components/settings/PreferencesSection';
 import ProfileSection from '../../components/settings/ProfileSection';
+import RemovalSection from '../../components/settings/RemovalSection';
 import WorkspaceSection from '../../components/settings/WorkspaceSection';
-import { AppText, Screen } from '../../components/ui';
+import ReceivedInvitationList from '../../components/team/ReceivedInvitationList';
+import { Screen } from '../../components/ui';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
@@ -20,12 +22,12 @@ export default function SettingsScreen() {
       onRefresh={refetch}
     >
       <ProfileSection />
+      <ReceivedInvitationList />
       <WorkspaceSection />
       <PreferencesSection />
+      <AboutSection />
       <SignOutButton variant="secondary" />
-      <AppText variant="small" color="textSecondary" align="center">
-        {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
-      </AppText>
+      <RemovalSection />
     </Screen>
   );
 }

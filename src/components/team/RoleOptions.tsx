@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Role } from '../../api/team';
+import { OptionRow } from '../ui';
+
+const ROLES: Role[] = ['staff', 'manager', 'owner'];
+
+type Props = { value: Role; onChange: (role: Role) => void };
+
+/** The three roles, each with what it may do. */
+export default function RoleOptions({ value, onChange }: Props) {
+  const { t } = useTranslation();
+
+  return (
+    <View role="radiogroup" aria-label={t('team.role')}>
+      {ROLES.map((role) => (
+        <OptionRow
+          key={role}
+          label={t(`auth.roles.${role}`)}
+          description={t(`team.role_descriptions.${role}`)}
+          selected={role === value}
+          onPress={() => onChange(role)}
+        />
+      ))}
+    </View>
+  );
+}

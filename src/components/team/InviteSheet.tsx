@@ -22,7 +22,7 @@ export default function InviteSheet({ visible, onClose }: Props) {
   const inviteMember = useInviteMember();
   const form = useForm({
     resolver: zodResolver(invitationSchema),
-    defaultValues: { email: '', role: 'staff' },
+    defaultValues: { email: '', role: 'staff' as const },
   });
 
   async function sendInvitation(values: z.output<typeof invitationSchema>) {

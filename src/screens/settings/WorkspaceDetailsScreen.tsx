@@ -13,9 +13,11 @@ import {
   optionalText,
   requiredText,
 } from '../../components/form';
+import ImageField from '../../components/media/ImageField';
 import { ScreenHeader, useToast } from '../../components/ui';
 import { useWorkspace } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';
+import { buildRequest } from '../../offline/mutations/requests';
 
 const workspaceDetailsSchema = z.object({
   name: requiredText(100),
@@ -29,7 +31,7 @@ export default function WorkspaceDetailsScreen({
 }: RootScreenProps<'WorkspaceDetails'>) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { name, country, currency, timezone, paymentInstructions } = useWorkspace();
+  const { id, logoId, name, country, currency, timezone, paymentInstructions } = useWorkspace();
   const regionsQuery = useRegions();
   const updateWorkspace = useUpdateWorkspace();
   const form = useForm({
@@ -54,6 +56,16 @@ export default function WorkspaceDetailsScreen({
           submitLabel={t('common.actions.save')}
           onSubmit={saveDetails}
         >
+          <ImageField
+            label={t('settings.workspace.logo')}
+            hint={t('settings.workspace.logo_hint')}
+            purpose="logo"
+            recordId={id}
+            mediaId={logoId}
+            buildSaveRequest={(mediaId) =>
+              buildRequest('patch', '/workspace', { body: { logoId: mediaId } })
+            }
+          />
           <FormTextField
             control={form.control}
             name="name"

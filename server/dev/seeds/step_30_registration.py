@@ -16,7 +16,7 @@ _TICKET_TYPES = {
 }
 
 # Event short name: (English label, Arabic label, kind, required, options).
-_FORM_FIELDS = {
+_FORM_FIELDS: dict[str, list[tuple[str, str, FormFieldKind, bool, list[str]]]] = {
     "summit": [
         ("Company", "جهة العمل", FormFieldKind.TEXT, True, []),
         ("Job title", "المسمى الوظيفي", FormFieldKind.TEXT, False, []),

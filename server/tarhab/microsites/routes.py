@@ -30,6 +30,15 @@ def save_microsite(values: Values, event_id: UUID) -> Microsite:
     return operations.save_microsite(event_id, values)
 
 
+@blueprint.patch("/events/<uuid:event_id>/microsite")
+@require_roles(MANAGERS)
+@blueprint.arguments(schemas.MicrositePatchSchema)
+@blueprint.response(200, schemas.MicrositeSchema)
+def update_microsite(values: Values, event_id: UUID) -> Microsite:
+    """Change some fields of the microsite. A first save takes the suggested slug."""
+    return operations.save_microsite(event_id, values)
+
+
 @blueprint.get("/events/<uuid:event_id>/microsite/slug-availability")
 @require_roles(MANAGERS)
 @blueprint.arguments(schemas.SlugQuerySchema, location="query")

@@ -3,7 +3,7 @@ from marshmallow import ValidationError, fields
 
 from tarhab.core.fields import Choice, Email, Phone, Text
 from tarhab.core.i18n import Language
-from tarhab.core.schemas import InputSchema, OutputSchema
+from tarhab.core.schemas import InputSchema, OutputSchema, PatchSchema
 from tarhab.media.schemas import MediaUrl
 from tarhab.microsites.models import SLUG_PATTERN
 from tarhab.microsites.operations import build_microsite_url
@@ -34,6 +34,10 @@ class MicrositeInputSchema(InputSchema):
     language = Choice(Language)
     logo_id = fields.UUID(allow_none=True)
     cover_id = fields.UUID(allow_none=True)
+
+
+class MicrositePatchSchema(PatchSchema, MicrositeInputSchema):
+    pass
 
 
 class MicrositeSchema(OutputSchema):

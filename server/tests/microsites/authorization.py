@@ -8,6 +8,9 @@ OPERATIONS = {
     "PUT /events/{event_id}/microsite": Operation(
         MANAGERS, body=lambda ids: build_microsite(logoId=ids["logo_id"], coverId=ids["cover_id"])
     ),
+    "PATCH /events/{event_id}/microsite": Operation(
+        MANAGERS, body=lambda ids: {"logoId": ids["logo_id"]}
+    ),
     "GET /events/{event_id}/microsite/slug-availability": Operation(
         MANAGERS, query=lambda ids: {"slug": "gala"}
     ),

@@ -10,8 +10,8 @@ export function useMicrosite(eventId: string) {
 }
 
 export function useSaveMicrosite(eventId: string) {
-  return useApiMutation((body: RequestBody<'put', '/events/{event_id}/microsite'>) =>
-    sendRequest('put', '/events/{event_id}/microsite', { path: { event_id: eventId }, body }),
+  return useApiMutation((body: RequestBody<'patch', '/events/{event_id}/microsite'>) =>
+    sendRequest('patch', '/events/{event_id}/microsite', { path: { event_id: eventId }, body }),
   );
 }
 

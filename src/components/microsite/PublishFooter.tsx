@@ -6,7 +6,7 @@ import { Button, Footer, useConfirm, useToast } from '../ui';
 
 type Props = { microsite: Microsite };
 
-export default function PublishFooter({ microsite: { eventId, slug, url, published } }: Props) {
+export default function PublishFooter({ microsite: { eventId, url, published } }: Props) {
   const { t } = useTranslation();
   const { authBrowser } = useServices();
   const confirm = useConfirm();
@@ -29,7 +29,7 @@ export default function PublishFooter({ microsite: { eventId, slug, url, publish
   function setPublished(isPublished: boolean) {
     const message = t(isPublished ? 'microsite.published_toast' : 'microsite.unpublished_toast');
     saveMicrosite.mutate(
-      { slug, published: isPublished },
+      { published: isPublished },
       { onSuccess: () => showToast(message), onError: showError },
     );
   }

@@ -66,6 +66,7 @@ export default function TicketPaymentCard({ guest }: Props) {
         <TicketPaymentSheet
           guestId={guest.id}
           amountDue={amountDue}
+          hasInvoice={!!invoice && invoice.status !== 'void'}
           onClose={() => setIsRecording(false)}
         />
       )}

@@ -6,16 +6,27 @@ import { z } from 'zod';
 import { useRecordTicketPayment } from '../../api/registration';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useWorkspace } from '../../hooks/useSession';
+import ContactSelectField from '../contacts/ContactSelectField';
 import { FormSegmentedField, FormSheet, FormTextField, optionalText } from '../form';
 import { LabelValueRow, useToast } from '../ui';
 
 const PAYMENT_METHODS = ['transfer', 'cash', 'card', 'other'] as const;
 
-const schema = z.object({ method: z.enum(PAYMENT_METHODS), note: optionalText(500) });
+const schema = z.object({
+  method: z.enum(PAYMENT_METHODS),
+  clientId: optionalText(),
+  note: optionalText(500),
+});
 
-type Props = { guestId: string; amountDue: string; onClose: () => void };
+type Props = {
+  guestId: string;
+  amountDue: string;
+  /** True when an unpaid invoice exists, so the payment issues none. */
+  hasInvoice: boolean;
+  onClose: () => void;
+};
 
-export default function TicketPaymentSheet({ guestId, amountDue, onClose }: Props) {
+export default function TicketPaymentSheet({ guestId, amountDue, hasInvoice, onClose }: Props) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { currency } = useWorkspace();
@@ -23,7 +34,7 @@ export default function TicketPaymentSheet({ guestId, amountDue, onClose }: Prop
   const recordPayment = useRecordTicketPayment(guestId);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { method: 'transfer' as const, note: '' },
+    defaultValues: { method: 'transfer' as const, clientId: '', note: '' },
   });
 
   async function handleSubmit(values: z.output<typeof schema>) {
@@ -36,8 +47,8 @@ export default function TicketPaymentSheet({ guestId, amountDue, onClose }: Prop
     <FormSheet
       form={form}
       title={t('registration.payment.record')}
-      subtitle={t('registration.payment.record_hint')}
-      submitLabel={t('registration.payment.submit')}
+      subtitle={hasInvoice ? undefined : t('registration.payment.record_hint')}
+      submitLabel={t(hasInvoice ? 'registration.payment.record' : 'registration.payment.submit')}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
@@ -55,6 +66,16 @@ export default function TicketPaymentSheet({ guestId, amountDue, onClose }: Prop
           label: t(`registration.payment.methods.${value}`),
         }))}
       />
+      {!hasInvoice && (
+        <ContactSelectField
+          control={form.control}
+          name="clientId"
+          kind="client"
+          label={t('registration.payment.client')}
+          hint={t('registration.payment.client_hint')}
+          optional
+        />
+      )}
       <FormTextField
         control={form.control}
         name="note"

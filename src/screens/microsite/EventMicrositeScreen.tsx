@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMicrosite } from '../../api/microsite';
 import QueryScreen from '../../components/app/QueryScreen';
 import AddressCard from '../../components/microsite/AddressCard';
+import BrandingSection from '../../components/microsite/BrandingSection';
 import MicrositeCard from '../../components/microsite/MicrositeCard';
 import PublishFooter from '../../components/microsite/PublishFooter';
 import { Banner, Screen } from '../../components/ui';
@@ -32,6 +33,7 @@ export default function EventMicrositeScreen() {
             onEdit={() => navigation.navigate('MicrositeEditor', { eventId: event.id })}
           />
           <AddressCard microsite={microsite} />
+          <BrandingSection microsite={microsite} />
         </Screen>
       )}
     </QueryScreen>

@@ -135,7 +135,7 @@ test.describe('single sign-on', () => {
     const popupPromise = page.waitForEvent('popup');
     await page.getByRole('button', { name: 'Continue with single sign-on' }).click();
     const popup = await popupPromise;
-    await popup.getByLabel('Email').fill(email);
+    await popup.getByRole('textbox', { name: 'Email' }).fill(email);
     await popup.getByLabel('Scenario').selectOption(scenario);
     await popup.getByRole('button', { name: 'Sign in' }).click();
   }

@@ -7,6 +7,8 @@ from io import StringIO
 
 from flask import Response, stream_with_context
 
+from tarhab.core.tenancy import activate_workspace, get_tenant
+
 CsvCell = str | int | Decimal | None
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n", "＝", "＋", "－", "＠")
@@ -30,7 +32,15 @@ def encode_csv(rows: Iterable[Sequence[CsvCell]]) -> Iterator[bytes]:
 
 
 def stream_csv(filename: str, rows: Iterable[Sequence[CsvCell]]) -> Response:
-    response = Response(stream_with_context(encode_csv(rows)), mimetype="text/csv")
+    """`rows` may be a generator that queries the active workspace."""
+    workspace = get_tenant()
+
+    def generate_chunks() -> Iterator[bytes]:
+        # The request's database session is closed before the body is sent; this is a new one.
+        activate_workspace(workspace)
+        yield from encode_csv(rows)
+
+    response = Response(stream_with_context(generate_chunks()), mimetype="text/csv")
     response.headers.set("Content-Disposition", "attachment", filename=filename)
     return response
 

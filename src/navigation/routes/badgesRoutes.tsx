@@ -1,5 +1,12 @@
+import BadgeBatchScreen from '../../screens/badges/BadgeBatchScreen';
 import { RootStack } from '../RootStack';
 
-export type BadgesParamList = Record<never, never>;
+export type BadgesParamList = {
+  BadgeBatch: { eventId: string };
+};
 
-export const badgesRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const badgesRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="BadgeBatch" component={BadgeBatchScreen} />
+  </RootStack.Group>
+);

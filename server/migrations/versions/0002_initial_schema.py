@@ -124,6 +124,74 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "einvoice_credentials",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("environment", sa.Text(), nullable=False),
+        sa.Column("vat_number", sa.Text(), nullable=False),
+        sa.Column("encrypted_private_key", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("encrypted_secret", sa.Text(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_refused", sa.Boolean(), nullable=False),
+        sa.Column("expiry_alert_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("chain_id", sa.Uuid(), nullable=False),
+        sa.Column("last_counter", sa.Integer(), nullable=False),
+        sa.Column("last_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_einvoice_credentials_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_einvoice_credentials")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "environment",
+            name=op.f("uq_einvoice_credentials_workspace_id_environment"),
+        ),
+        sa.UniqueConstraint(
+            "workspace_id", "id", name=op.f("uq_einvoice_credentials_workspace_id_id")
+        ),
+    )
+    op.create_table(
+        "einvoice_onboardings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("environment", sa.Text(), nullable=False),
+        sa.Column("vat_number", sa.Text(), nullable=False),
+        sa.Column("encrypted_private_key", sa.Text(), nullable=False),
+        sa.Column("csr_pem", sa.Text(), nullable=False),
+        sa.Column("encrypted_otp", sa.Text(), nullable=True),
+        sa.Column("step", sa.String(length=32), nullable=False),
+        sa.Column("compliance_request_id", sa.Text(), nullable=True),
+        sa.Column("compliance_token", sa.Text(), nullable=True),
+        sa.Column("encrypted_compliance_secret", sa.Text(), nullable=True),
+        sa.Column("passed_check_count", sa.Integer(), nullable=False),
+        sa.Column("last_hash", sa.Text(), nullable=False),
+        sa.Column("failure", sa.String(length=32), nullable=True),
+        sa.Column("errors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_einvoice_onboardings_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_einvoice_onboardings")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "environment",
+            name=op.f("uq_einvoice_onboardings_workspace_id_environment"),
+        ),
+        sa.UniqueConstraint(
+            "workspace_id", "id", name=op.f("uq_einvoice_onboardings_workspace_id_id")
+        ),
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -958,8 +1026,13 @@ def upgrade() -> None:
         sa.Column("einvoice_uuid", sa.Uuid(), nullable=True),
         sa.Column("einvoice_hash", sa.Text(), nullable=True),
         sa.Column("qr_base64", sa.Text(), nullable=True),
+        sa.Column("xml_file_name", sa.Text(), nullable=True),
         sa.Column("submission_status", sa.String(length=32), nullable=True),
         sa.Column("submission_errors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("submission_warnings", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("submission_delay_reason", sa.String(length=32), nullable=True),
+        sa.Column("submission_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unreported_alert_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "amount_credited BETWEEN 0 AND total", name=op.f("ck_invoices_credited_within_total")
         ),
@@ -1012,6 +1085,9 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_invoices_submission_status"), "invoices", ["submission_status"], unique=False
     )
     op.create_index(
         op.f("ix_invoices_workspace_id_issued_at_id"),
@@ -1084,6 +1160,50 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_check_in_scans_guest_id"), "check_in_scans", ["guest_id"], unique=False
+    )
+    op.create_table(
+        "einvoice_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("environment", sa.Text(), nullable=False),
+        sa.Column("chain_id", sa.Uuid(), nullable=False),
+        sa.Column("counter", sa.Integer(), nullable=False),
+        sa.Column("hash", sa.Text(), nullable=False),
+        sa.Column("is_standard", sa.Boolean(), nullable=False),
+        sa.Column("xml", sa.LargeBinary(), nullable=False),
+        sa.Column("cleared_xml", sa.LargeBinary(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "invoice_id"],
+            ["invoices.workspace_id", "invoices.id"],
+            name=op.f("fk_einvoice_documents_workspace_id_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_einvoice_documents_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_einvoice_documents")),
+        sa.UniqueConstraint(
+            "chain_id", "counter", name=op.f("uq_einvoice_documents_chain_id_counter")
+        ),
+        sa.UniqueConstraint(
+            "workspace_id", "id", name=op.f("uq_einvoice_documents_workspace_id_id")
+        ),
+    )
+    op.create_index(
+        "ix_einvoice_documents_due_at",
+        "einvoice_documents",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_einvoice_documents_invoice_id"), "einvoice_documents", ["invoice_id"], unique=False
     )
     op.create_table(
         "message_sends",
@@ -1204,12 +1324,46 @@ def upgrade() -> None:
         sa.UniqueConstraint("invoice_id", name=op.f("uq_ticket_invoices_invoice_id")),
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_ticket_invoices_workspace_id_id")),
     )
+    op.create_table(
+        "einvoice_responses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("endpoint", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "document_id"],
+            ["einvoice_documents.workspace_id", "einvoice_documents.id"],
+            name=op.f("fk_einvoice_responses_workspace_id_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_einvoice_responses_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_einvoice_responses")),
+        sa.UniqueConstraint(
+            "workspace_id", "id", name=op.f("uq_einvoice_responses_workspace_id_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_einvoice_responses_document_id"),
+        "einvoice_responses",
+        ["document_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("einvoice_responses")
     op.drop_table("ticket_invoices")
     op.drop_table("payments")
     op.drop_table("message_sends")
+    op.drop_table("einvoice_documents")
     op.drop_table("check_in_scans")
     op.drop_table("invoices")
     op.drop_table("guests")
@@ -1234,6 +1388,8 @@ def downgrade() -> None:
     op.drop_table("number_counters")
     op.drop_table("message_templates")
     op.drop_table("members")
+    op.drop_table("einvoice_onboardings")
+    op.drop_table("einvoice_credentials")
     op.drop_table("contacts")
     op.drop_table("workspaces")
     op.drop_table("users")

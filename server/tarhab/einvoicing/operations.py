@@ -142,7 +142,7 @@ def _summarize_certificate(workspace: Workspace) -> CertificateSummary | None:
 
 def _count_documents() -> dict[str, int]:
     statement = select(Invoice.submission_status, func.count()).group_by(Invoice.submission_status)
-    counts = {status: count for status, count in db.session.execute(statement)}
+    counts = dict(db.session.execute(statement).all())
     return {status.value: counts.get(status, 0) for status in SubmissionStatus}
 
 

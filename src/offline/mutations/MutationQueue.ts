@@ -75,7 +75,9 @@ export class MutationQueue {
    */
   async submit(mutation: Mutation, amendsId?: string): Promise<MutationOutcome> {
     await this.loadEntries();
-    const amendedEntry = this.entries.find(({ id, refusal }) => id === amendsId && refusal);
+    const amendedEntry = this.entries.find(
+      ({ id, resource, refusal }) => id === amendsId && resource === mutation.resource && refusal,
+    );
     const entry = amendedEntry
       ? amendEntry(amendedEntry, mutation)
       : { ...mutation, id: generateId(), sequence: ++this.lastSequence };
@@ -215,13 +217,14 @@ export class MutationQueue {
   }
 }
 
-/** Keeps the position, method and URL of `entry`. The changed body needs a new idempotency key. */
-function amendEntry(entry: QueueEntry, { request, preview, title }: Mutation): QueueEntry {
+/** Keeps the position and action of `entry`. The changed body needs a new idempotency key. */
+function amendEntry(entry: QueueEntry, { action, request, preview, title }: Mutation): QueueEntry {
+  const { method, url } = action === entry.action ? request : entry.request;
   return {
     ...entry,
     id: generateId(),
     title,
-    request: { ...entry.request, body: { ...entry.request.body, ...request.body } },
+    request: { method, url, body: { ...entry.request.body, ...request.body } },
     preview: { ...entry.preview, ...preview },
     refusal: undefined,
   };

@@ -3,17 +3,13 @@
 import logging
 import time
 from collections.abc import Callable
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import TypeVar
 
 from flask import current_app
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Update, select, update
 
-from tarhab.adapters.errors import (
-    PermanentDeliveryError,
-    TemporaryDeliveryError,
-    UnknownOutcomeError,
-)
+from tarhab.adapters.errors import DeliveryError, PermanentDeliveryError, TemporaryDeliveryError
 from tarhab.core.clock import get_now
 from tarhab.core.database import db
 from tarhab.core.tenancy import across_workspaces, activate_workspace
@@ -28,10 +24,11 @@ LEASE_DURATION = timedelta(minutes=2)
 _RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (4, 16, 64, 256, 1024, 4096, 16384)]
 # A run ends after this long, so that a large mailing does not hold up the other jobs.
 _MAX_RUN_SECONDS = 10
+_UNRESOLVED_STATUSES = (DeliveryStatus.SENDING, DeliveryStatus.UNKNOWN)
 
 
-class DeliverySkippedError(Exception):
-    """Raised by a sender when the message should no longer go out; the argument is the reason."""
+class DeliverySkippedError(DeliveryError):
+    """Raised by a sender when the message should no longer go out."""
 
 
 def send_due_deliveries(model: type[DeliveryT], send: Callable[[DeliveryT], None]) -> None:
@@ -45,6 +42,57 @@ def send_due_deliveries(model: type[DeliveryT], send: Callable[[DeliveryT], None
                 return
             _process_delivery(delivery, send)
             db.session.commit()
+
+
+def mark_sent(delivery: Delivery, attempt_number: int) -> None:
+    """Record on the locked `delivery` that the provider took it, unless more is already known."""
+    if delivery.attempt_count == attempt_number and delivery.status in _UNRESOLVED_STATUSES:
+        delivery.sent_at = get_now()
+        _finish_delivery(delivery, DeliveryStatus.SENT, None)
+
+
+def mark_delivered(delivery: Delivery) -> None:
+    """Record that the locked `delivery` arrived. This is final, whichever attempt it was."""
+    delivery.sent_at = delivery.sent_at or get_now()
+    _finish_delivery(delivery, DeliveryStatus.DELIVERED, None)
+
+
+def mark_failed(delivery: Delivery, attempt_number: int, error: DeliveryError) -> None:
+    """Record a provider's later report of `error` on the locked `delivery`.
+
+    A repeated report, and a report about an earlier attempt, change nothing.
+    """
+    is_pending = delivery.status in (*_UNRESOLVED_STATUSES, DeliveryStatus.SENT)
+    if delivery.attempt_count == attempt_number and is_pending:
+        delivery.sent_at = None
+        _record_error(delivery, error)
+
+
+def finish_queued_deliveries(
+    model: type[Delivery], condition: ColumnElement[bool], status: DeliveryStatus, reason: str
+) -> None:
+    """End the queued rows that match `condition` without sending them."""
+    statement = _build_queued_update(model, condition)
+    db.session.execute(statement.values(status=status, error=reason, due_at=None))
+
+
+def postpone_queued_deliveries(
+    model: type[Delivery], condition: ColumnElement[bool], resume_at: datetime
+) -> None:
+    statement = _build_queued_update(model, condition & (model.due_at < resume_at))
+    db.session.execute(statement.values(due_at=resume_at))
+
+
+def _build_queued_update(model: type[Delivery], condition: ColumnElement[bool]) -> Update:
+    # A locked row is one that a worker is claiming; waiting for it could deadlock two workers.
+    queued_ids = (
+        select(model.id)
+        .where(condition, model.status == DeliveryStatus.QUEUED)
+        .with_for_update(skip_locked=True, of=model)
+    )
+    return (
+        update(model).where(model.id.in_(queued_ids)).execution_options(synchronize_session=False)
+    )
 
 
 def _lock_next_due(model: type[DeliveryT]) -> DeliveryT | None:
@@ -64,27 +112,48 @@ def _process_delivery(delivery: DeliveryT, send: Callable[[DeliveryT], None]) ->
         _finish_delivery(delivery, DeliveryStatus.UNKNOWN, "interrupted")
         return
 
+    delivery_id, attempt_number = delivery.id, delivery.attempt_count + 1
     delivery.status = DeliveryStatus.SENDING
-    delivery.attempt_count += 1
+    delivery.attempt_count = attempt_number
     delivery.due_at = get_now() + LEASE_DURATION
     db.session.commit()
+    error = _attempt_delivery(delivery, send)
+
+    # During the call, a webhook can have advanced the row, and an erasure can have deleted it.
+    current = db.session.get(
+        type(delivery), delivery_id, with_for_update=True, populate_existing=True
+    )
+    if current is None:
+        return
+    if error is None:
+        mark_sent(current, attempt_number)
+    elif current.attempt_count == attempt_number and current.status in _UNRESOLVED_STATUSES:
+        _record_error(current, error)
+
+
+def _attempt_delivery(
+    delivery: DeliveryT, send: Callable[[DeliveryT], None]
+) -> DeliveryError | None:
     try:
         send(delivery)
-    except DeliverySkippedError as error:
-        _finish_delivery(delivery, DeliveryStatus.SKIPPED, str(error))
-    except TemporaryDeliveryError as error:
-        _schedule_retry(delivery, error.reason)
-    except PermanentDeliveryError as error:
-        _finish_delivery(delivery, DeliveryStatus.FAILED, error.reason)
-    except UnknownOutcomeError as error:
-        _finish_delivery(delivery, DeliveryStatus.UNKNOWN, error.reason)
+    except DeliveryError as error:
+        return error
     except Exception:
         logger.exception("Delivery %s failed unexpectedly.", delivery.id)
         db.session.rollback()
-        _finish_delivery(delivery, DeliveryStatus.FAILED, "internal_error")
+        return PermanentDeliveryError("internal_error")
+    return None
+
+
+def _record_error(delivery: Delivery, error: DeliveryError) -> None:
+    if isinstance(error, DeliverySkippedError):
+        _finish_delivery(delivery, DeliveryStatus.SKIPPED, error.reason)
+    elif isinstance(error, TemporaryDeliveryError):
+        _schedule_retry(delivery, error.reason)
+    elif isinstance(error, PermanentDeliveryError):
+        _finish_delivery(delivery, DeliveryStatus.FAILED, error.reason)
     else:
-        delivery.sent_at = get_now()
-        _finish_delivery(delivery, DeliveryStatus.SENT, None)
+        _finish_delivery(delivery, DeliveryStatus.UNKNOWN, error.reason)
 
 
 def _schedule_retry(delivery: Delivery, reason: str) -> None:

@@ -1,3 +1,5 @@
+import CommandCenterScreen from '../../screens/checkin/CommandCenterScreen';
+import ScannerScreen from '../../screens/checkin/ScannerScreen';
 import { RootStack } from '../RootStack';
 
 export type CheckinParamList = {
@@ -5,4 +7,9 @@ export type CheckinParamList = {
   CommandCenter: { eventId: string };
 };
 
-export const checkinRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const checkinRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="Scanner" component={ScannerScreen} />
+    <RootStack.Screen name="CommandCenter" component={CommandCenterScreen} />
+  </RootStack.Group>
+);

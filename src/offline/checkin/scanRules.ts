@@ -2,7 +2,8 @@ import type { CachedGuest, QueuedScan, ScanOutcome } from './types';
 
 export function decideScan(guest: CachedGuest): Extract<ScanOutcome, { guest: CachedGuest }> {
   if (guest.status === 'cancelled') return { kind: 'cancelled', guest };
-  return { kind: guest.checkedInAt === null ? 'ok' : 'duplicate', guest };
+  const { checkedInAt } = guest;
+  return checkedInAt === null ? { kind: 'ok', guest } : { kind: 'duplicate', guest, checkedInAt };
 }
 
 /**

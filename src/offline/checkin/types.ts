@@ -21,7 +21,8 @@ export type GuestListStatus = 'loading' | 'missing' | 'partial' | 'ready';
 
 /** What the scanner shows for a code. */
 export type ScanOutcome =
-  | { kind: 'ok' | 'duplicate' | 'cancelled'; guest: CachedGuest }
+  | { kind: 'ok' | 'cancelled'; guest: CachedGuest }
+  | { kind: 'duplicate'; guest: CachedGuest; checkedInAt: string }
   | { kind: 'wrong_event'; eventName: string }
   /** `not_in_list`: the server could not be asked. `list_incomplete`: nor can the list tell. */
   | { kind: 'invalid' | 'not_in_list' | 'list_incomplete' };

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createCodeFilter } from '../../offline/checkin/createCodeFilter';
@@ -28,6 +28,7 @@ export function useScanSession(eventId: string) {
   const [result, setResult] = useState<{ id: number; outcome: ShownOutcome } | null>(null);
   const [decidingCount, setDecidingCount] = useState(0);
   const [isNewTap, setTapFilter] = useState(createCodeFilter);
+  const resultCount = useRef(0);
 
   useEffect(() => {
     if (!result) return undefined;
@@ -44,7 +45,8 @@ export function useScanSession(eventId: string) {
     });
     setDecidingCount((count) => count - 1);
     if (!outcome) return;
-    setResult((previous) => ({ id: (previous?.id ?? 0) + 1, outcome }));
+    resultCount.current += 1;
+    setResult({ id: resultCount.current, outcome });
     scanFeedback.playHaptic(getFeedbackKind(outcome));
     scanFeedback.playSound(getFeedbackKind(outcome));
   }

@@ -1,0 +1,35 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Account, Schemas } from './accounts';
+import { createEvent } from './events';
+
+/** An event with one guest for each of `names`, in the same order. */
+export async function createEventWithGuests<const Names extends readonly string[]>(
+  account: Account,
+  names: Names,
+  fields?: Parameters<typeof createEvent>[1],
+) {
+  const event = await createEvent(account, fields);
+  const guests: Schemas['Guest'][] = [];
+  for (const name of names) {
+    guests.push(await account.post<Schemas['Guest']>(`/events/${event.id}/guests`, { name }));
+  }
+  return { event, guests: guests as { [Index in keyof Names]: Schemas['Guest'] } };
+}
+
+export function getLiveFigures(account: Account, eventId: string) {
+  return account.get<Schemas['LiveFigures']>(`/events/${eventId}/live`);
+}
+
+/** Opens the scanner from the Events list, and waits until the phone has the guest list. */
+export async function openScanner(page: Page, eventName: string): Promise<void> {
+  await page.getByRole('button', { name: new RegExp(eventName) }).click();
+  await page.getByRole('button', { name: 'Open the scanner' }).click();
+  await expect(page.getByText(/Guest list (is up to date|updated)/)).toBeVisible();
+}
+
+export async function openCommandCenter(page: Page, eventName: string): Promise<void> {
+  await page.getByRole('button', { name: new RegExp(eventName) }).click();
+  await page.getByRole('button', { name: 'Command center' }).click();
+  await expect(page.getByText('of capacity')).toBeVisible();
+}

@@ -1,0 +1,91 @@
+import type {
+  CachedGuest,
+  CheckInApi,
+  GuestChanges,
+  UploadedScan,
+} from '../../offline/checkin/types';
+import { normalizeSearchText } from '../../utils/search';
+
+export function buildGuest(index: number, fields: Partial<CachedGuest> = {}): CachedGuest {
+  const name = fields.name ?? `Guest ${index}`;
+  return {
+    id: `guest-${index}`,
+    qrToken: `token-${index}`,
+    name,
+    company: null,
+    email: null,
+    phone: null,
+    searchText: normalizeSearchText(name),
+    ticketTypeId: 'ticket-type-1',
+    status: 'registered',
+    paymentDue: false,
+    badgePrinted: false,
+    erased: false,
+    checkedInBy: null,
+    checkedInByName: null,
+    checkedInDeviceName: null,
+    checkedInAt: null,
+    ...fields,
+  };
+}
+
+export function buildGuests(count: number): CachedGuest[] {
+  return Array.from({ length: count }, (_item, index) => buildGuest(index));
+}
+
+/** A feed of guest changes for one phone. The browser tests cover the real server's rules. */
+export class FakeCheckInServer implements CheckInApi {
+  readonly scans = new Map<string, UploadedScan>();
+  readonly uploadSizes: number[] = [];
+  sentGuestCount = 0;
+  clockOffsetMs = 0;
+  private epoch = 0;
+
+  /** `changes` is every version of every guest, oldest first. */
+  constructor(
+    private changes: CachedGuest[],
+    private readonly pageSize = 2000,
+  ) {}
+
+  putGuests(...guests: CachedGuest[]): void {
+    this.changes.push(...guests);
+  }
+
+  restoreBackup(guests: CachedGuest[]): void {
+    this.epoch += 1;
+    this.changes = guests;
+  }
+
+  async uploadScans(scans: UploadedScan[]): Promise<void> {
+    this.uploadSizes.push(scans.length);
+    for (const scan of scans.filter(({ id }) => !this.scans.has(id))) {
+      this.scans.set(scan.id, scan);
+      const guest = this.findGuest(scan.qrToken);
+      if (guest && scan.result === 'ok') this.putGuests({ ...guest, checkedInAt: scan.scannedAt });
+      if (guest && scan.result === 'undo') this.putGuests({ ...guest, checkedInAt: null });
+    }
+  }
+
+  async fetchChanges(_eventId: string, cursor?: string | null): Promise<GuestChanges> {
+    const [epoch, offset = 0] = cursor?.split('.').map(Number) ?? [];
+    const isReset = epoch !== this.epoch;
+    const start = isReset ? 0 : offset;
+    const items = this.changes.slice(start, start + this.pageSize);
+    this.sentGuestCount += items.length;
+    return {
+      items,
+      isReset,
+      nextCursor: `${this.epoch}.${start + items.length}`,
+      hasMore: start + items.length < this.changes.length,
+      serverTime: new Date(Date.now() + this.clockOffsetMs).toISOString(),
+    };
+  }
+
+  async lookUpTicket(_eventId: string, qrToken: string) {
+    return { guest: this.findGuest(qrToken) ?? null, otherEventName: null };
+  }
+
+  private findGuest(qrToken: string): CachedGuest | undefined {
+    return this.changes.filter((guest) => guest.qrToken === qrToken).at(-1);
+  }
+}

@@ -5,6 +5,7 @@ import type { Event } from '../../api/events';
 import type { GuestCacheSnapshot } from '../../offline/checkin/EventCheckIn';
 import type { CachedGuest } from '../../offline/checkin/types';
 import GuestRow from '../guests/GuestRow';
+import { useGuestSubtitle } from '../guests/useGuestSubtitle';
 import { Button, ListToolbar, PagedList, SearchField } from '../ui';
 
 type Props = {
@@ -19,6 +20,7 @@ type Props = {
 /** Finds a guest by name, company, email or phone, and checks them in without their ticket. */
 export default function GuestSearch({ event, cache, onCheckIn, introduction, autoFocus }: Props) {
   const { t } = useTranslation();
+  const getSubtitle = useGuestSubtitle(event.id);
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
   const guests = useMemo(() => cache.listGuests('all', deferredSearch), [cache, deferredSearch]);
@@ -41,7 +43,8 @@ export default function GuestSearch({ event, cache, onCheckIn, introduction, aut
         renderItem={(guest) => (
           <GuestRow
             guest={guest}
-            event={event}
+            subtitle={getSubtitle(guest)}
+            timeZone={event.timezone}
             control={
               guest.status === 'registered' &&
               !guest.checkedInAt && (

@@ -8,6 +8,7 @@ import type { Event } from '../../api/events';
 import type { GuestCacheSnapshot } from '../../offline/checkin/EventCheckIn';
 import type { ScanFeedbackKind } from '../../services/ScanFeedback';
 import { radius, spacing, useTheme, type ColorName } from '../../theme';
+import { usePrintBadge } from '../badges/usePrintBadge';
 import { AppText, Icon, Row, type IconName } from '../ui';
 import { layoutStyles } from '../ui/layout';
 import ScanResultButton from './ScanResultButton';
@@ -34,6 +35,7 @@ export default function ScanResultCard({ outcome, event, cache, session, onFindG
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const { printBadge, isPrinting } = usePrintBadge(event.id);
   const { verdict, title, detail } = useOutcomeText(outcome, event);
   const { background, color, icon } = APPEARANCES[getFeedbackKind(outcome)];
   const guest = 'guest' in outcome ? cache.getGuest(outcome.guest.id) : undefined;
@@ -98,6 +100,7 @@ export default function ScanResultCard({ outcome, event, cache, session, onFindG
           <ScanResultButton
             icon="printer-outline"
             label={t('checkin.actions.print_badge')}
+            disabled={isPrinting}
             onPress={() => printBadge(guest)}
           />
         )}

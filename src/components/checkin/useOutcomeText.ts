@@ -1,24 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Event } from '../../api/events';
-import { useTicketTypes } from '../../api/registration';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { CachedGuest } from '../../offline/checkin/types';
 import { isolateText, joinDetails } from '../../utils/bidi';
 import { toIsoDate } from '../../utils/dates';
+import { useTicketTypeName } from '../guests/useTicketTypeName';
 import type { ShownOutcome } from './useScanSession';
 
 /** The three lines of a scan result. */
 export function useOutcomeText(outcome: ShownOutcome, event: Event) {
   const { t } = useTranslation();
   const { formatTime, formatDateTime } = useFormatters();
-  const ticketTypes = useTicketTypes(event.id).data?.items;
+  const getTicketTypeName = useTicketTypeName(event.id);
   const refused = t('checkin.result.refused');
   const notChecked = t('checkin.result.not_checked');
-
-  function getTicketName({ ticketTypeId }: CachedGuest) {
-    return ticketTypes?.find((ticketType) => ticketType.id === ticketTypeId)?.name;
-  }
 
   function describeFirstTime(time: string) {
     const { timezone } = event;
@@ -40,13 +36,16 @@ export function useOutcomeText(outcome: ShownOutcome, event: Event) {
       return {
         verdict: t('checkin.result.checked_in'),
         title: outcome.guest.name,
-        detail: joinDetails([getTicketName(outcome.guest), outcome.guest.company]),
+        detail: joinDetails([getTicketTypeName(outcome.guest.ticketTypeId), outcome.guest.company]),
       };
     case 'duplicate':
       return {
         verdict: describeFirstTime(outcome.checkedInAt),
         title: outcome.guest.name,
-        detail: joinDetails([getTicketName(outcome.guest), describeFirstDoor(outcome.guest)]),
+        detail: joinDetails([
+          getTicketTypeName(outcome.guest.ticketTypeId),
+          describeFirstDoor(outcome.guest),
+        ]),
       };
     case 'cancelled':
       return {

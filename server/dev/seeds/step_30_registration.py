@@ -14,6 +14,7 @@ _TICKET_TYPES = {
     "wedding": ("دعوة", []),
     "expo": ("Visitor", [("Exhibitor", 0, 40)]),
 }
+_TEAM_ONLY_TYPES = {"Speaker", "Press", "Exhibitor"}
 
 # Event short name: (English label, Arabic label, kind, required, options).
 _FORM_FIELDS: dict[str, list[tuple[str, str, FormFieldKind, bool, list[str]]]] = {
@@ -76,7 +77,7 @@ def _seed_ticket_types(agency: Agency) -> None:
         list_ticket_types(event_id)[0].name = default_name
         for name, price, quantity in other_types:
             values = {"name": name, "price": Decimal(price), "quantity": quantity}
-            create_ticket_type(event_id, values)
+            create_ticket_type(event_id, {**values, "is_public": name not in _TEAM_ONLY_TYPES})
     create_ticket_type(
         agency.events["workshop"].id,
         {

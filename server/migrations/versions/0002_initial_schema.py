@@ -881,6 +881,7 @@ def upgrade() -> None:
         sa.Column("sold", sa.Integer(), nullable=False),
         sa.Column("sales_start", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sales_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_public", sa.Boolean(), nullable=False),
         sa.CheckConstraint("sold >= 0", name=op.f("ck_ticket_types_sold_not_negative")),
         sa.ForeignKeyConstraint(
             ["workspace_id", "event_id"],

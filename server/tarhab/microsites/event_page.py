@@ -27,7 +27,7 @@ from tarhab.registration.availability import (
 )
 from tarhab.registration.localized_text import get_localized_text
 from tarhab.registration.models import TicketType
-from tarhab.registration.ticket_types import calculate_ticket_price, list_ticket_types
+from tarhab.registration.ticket_types import calculate_ticket_price, list_public_ticket_types
 
 # The page shows the remaining count only at or below this.
 _LOW_STOCK_COUNT = 10
@@ -49,7 +49,7 @@ def render_event_page(
 ) -> Response:
     """`form` and `error` are a refused submission, which the page shows again."""
     event, microsite = site.event, site.microsite
-    ticket_types = list_ticket_types(event.id)
+    ticket_types = list_public_ticket_types(event.id)
     logo_id = microsite.logo_id or site.workspace.logo_id
     cover_url = microsite.cover_id and build_media_url(microsite.cover_id)
     logo_url = logo_id and build_media_url(logo_id)

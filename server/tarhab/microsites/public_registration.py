@@ -29,7 +29,7 @@ from tarhab.registration.availability import (
     get_sales_status,
 )
 from tarhab.registration.models import TicketType
-from tarhab.registration.ticket_types import list_ticket_types
+from tarhab.registration.ticket_types import list_public_ticket_types
 from tarhab.tickets.emails import queue_ticket_email, resend_ticket
 
 _FORM_SCHEMA = RegistrationFormSchema(unknown=EXCLUDE)
@@ -107,7 +107,7 @@ def _find_guest_by_name(guests: list[Guest], name: str) -> Guest | None:
 
 def _choose_ticket_type(event: Event, requested_id: str | None) -> TicketType:
     """Return the requested ticket type, or the first one on sale. `event` must be locked."""
-    ticket_types = list_ticket_types(event.id)
+    ticket_types = list_public_ticket_types(event.id)
     status = get_registration_status(event, ticket_types)
     if status != RegistrationStatus.OPEN:
         raise RuleError(status, _("Registration is closed"))

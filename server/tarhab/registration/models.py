@@ -31,6 +31,8 @@ class TicketType(WorkspaceScoped, Base):
     # None means on sale from now, and until the event ends, respectively.
     sales_start: Mapped[datetime | None]
     sales_end: Mapped[datetime | None]
+    # False hides the type from the microsite, so that only the team assigns it.
+    is_public: Mapped[bool] = mapped_column(default=True)
 
 
 class FormFieldKind(StrEnum):

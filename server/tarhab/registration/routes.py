@@ -103,6 +103,7 @@ def _describe_ticket_type(event: Event, ticket_type: TicketType) -> Values:
         "name": ticket_type.name,
         "price": ticket_type.price if get_current_member().is_manager else None,
         "is_paid": ticket_type.price > 0,
+        "is_public": ticket_type.is_public,
         "quantity": ticket_type.quantity,
         "sold": ticket_type.sold,
         "sales_start": ticket_type.sales_start,

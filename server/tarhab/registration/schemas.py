@@ -15,6 +15,7 @@ class TicketTypeFields(InputSchema):
     quantity = Count(1, MAX_GUEST_COUNT, required=True)
     sales_start = Instant(allow_none=True)
     sales_end = Instant(allow_none=True)
+    is_public = fields.Boolean()
 
 
 class TicketTypeCreateSchema(TicketTypeFields, CreateSchema):
@@ -31,6 +32,7 @@ class TicketTypeSchema(OutputSchema):
     name = fields.String()
     price = Money(allow_none=True, metadata={"description": "Before VAT. Null for staff."})
     is_paid = fields.Boolean()
+    is_public = fields.Boolean()
     quantity = fields.Integer()
     sold = fields.Integer()
     sales_start = fields.AwareDateTime(allow_none=True)

@@ -25,6 +25,10 @@ def list_ticket_types(event_id: UUID) -> list[TicketType]:
     return list(db.session.scalars(statement))
 
 
+def list_public_ticket_types(event_id: UUID) -> list[TicketType]:
+    return [ticket_type for ticket_type in list_ticket_types(event_id) if ticket_type.is_public]
+
+
 def calculate_ticket_price(ticket_type: TicketType) -> Totals:
     workspace = get_active_workspace()
     return calculate_line(

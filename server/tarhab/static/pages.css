@@ -65,7 +65,7 @@ h1 { font-size: 1.625rem; line-height: 1.3; text-wrap: balance; }
 h2, legend { font-size: 1.125rem; }
 a { color: var(--primary-text); }
 button, input, select { font: inherit; }
-fieldset { min-width: 0; padding: 0; border: 0; }
+fieldset, legend { min-width: 0; padding: 0; border: 0; }
 :focus-visible { outline: 2px solid var(--focus, var(--primary-text)); outline-offset: 2px; }
 
 .icon { flex: none; width: 22px; height: 22px; fill: currentColor; }
@@ -154,6 +154,8 @@ label.option:has(:enabled:checked) { border-color: var(--primary-text); box-shad
 .event { position: relative; display: grid; grid-template-columns: minmax(0, 1fr); gap: 24px; margin-block-start: -24px; padding: 24px var(--gutter) 0; border-radius: 24px 24px 0 0; background: var(--background); }
 .about { display: grid; gap: 6px; margin-block-start: 8px; }
 .about p { color: var(--text-secondary); }
+/* Shows the payment note only while a priced ticket is selected. */
+fieldset:not(:has(.priced :checked)) .payment-note { display: none; }
 .submit-bar { position: sticky; inset-block-end: 0; margin-inline: calc(-1 * var(--gutter)); padding: 12px var(--gutter) max(12px, env(safe-area-inset-bottom)); border-block: 1px solid var(--border); background: var(--surface); }
 .registration form { display: flex; flex-direction: column; gap: 16px; }
 
@@ -177,10 +179,11 @@ label.option:has(:enabled:checked) { border-color: var(--primary-text); box-shad
 
 /* Ticket and other short pages */
 
-.brand-page { position: relative; isolation: isolate; display: flex; flex-direction: column; min-height: 100vh; overflow-x: clip; background: var(--brand); }
+.brand-page { position: relative; isolation: isolate; display: flex; flex-direction: column; min-height: 100vh; background: var(--brand); }
 .brand-page .top-bar { padding-block-end: 0; }
 .brand-page .page-footer { margin-block-start: auto; color: var(--on-brand-secondary); }
-html:has(.brand-page) { overflow-x: hidden; background: var(--brand); }
+.brand-page .arches { inset-inline-end: 0; max-width: 100%; }
+html:has(.brand-page) { background: var(--brand); }
 .narrow { --focus: var(--accent); display: grid; grid-template-columns: minmax(0, 1fr); gap: 14px; width: 100%; max-width: 440px; margin-inline: auto; padding-inline: var(--gutter); }
 .page-heading { padding-block: 8px 4px; color: var(--on-brand); text-align: center; }
 .page-heading p { color: var(--on-brand-secondary); }
@@ -188,7 +191,7 @@ html:has(.brand-page) { overflow-x: hidden; background: var(--brand); }
 .card h2 { font-size: 1.25rem; line-height: 1.4; }
 .card-heading p { color: var(--text-secondary); font-size: 0.9375rem; }
 .qr-code { justify-self: center; width: 100%; max-width: 260px; height: auto; border-radius: 12px; image-rendering: pixelated; }
-.stub { position: relative; display: grid; grid-template-columns: 1fr 1fr; gap: 16px; margin-inline: -22px; padding: 18px 22px 0; border-block-start: 2px dashed var(--border); }
+.stub { position: relative; display: grid; grid-template-columns: auto auto; gap: 16px; margin-inline: -22px; padding: 18px 22px 0; border-block-start: 2px dashed var(--border); }
 .stub::before, .stub::after { content: ''; position: absolute; inset-block-start: -11px; width: 20px; height: 20px; border-radius: 50%; background: var(--brand); }
 .stub::before { inset-inline-start: -10px; }
 .stub::after { inset-inline-end: -10px; }

@@ -173,6 +173,15 @@ def test_ticket_type_of_another_event_is_refused(app, owner, event):
     assert list_guests(owner, event) == []
 
 
+def test_team_only_ticket_type_is_neither_shown_nor_accepted(app, owner, event):
+    speaker_id = create_ticket_type(owner, event["id"], name="Speaker", isPublic=False)["id"]
+
+    response = submit_registration(app, event["path"], ticketTypeId=speaker_id)
+
+    assert response.status_code == 409
+    assert "Speaker" not in response.text
+
+
 def test_errors_appear_beside_their_fields_with_the_input_kept(app, owner, event):
     company = f"answers.{create_form_field(owner, event['id'], required=True)['id']}"
     meal = f"answers.{create_form_field(owner, event['id'], kind='select', options=['Fish'])['id']}"

@@ -22,6 +22,7 @@ export default function MicrositeCard({ event, microsite, onEdit }: Props) {
   const { language, formatDateRange } = useFormatters();
   const workspace = useWorkspace();
   const logoUrl = microsite.logoUrl ?? workspace.logoUrl;
+  const description = getLocalizedText(microsite.description, language).replace(/\s+/g, ' ');
   const dates = formatDateRange(event.startAt, event.endAt, event.timezone);
 
   return (
@@ -54,7 +55,7 @@ export default function MicrositeCard({ event, microsite, onEdit }: Props) {
       </View>
       <View style={styles.body}>
         <AppText color="textSecondary" numberOfLines={2}>
-          {getLocalizedText(microsite.description, language) || t('microsite.no_description')}
+          {description || t('microsite.no_description')}
         </AppText>
         <Button
           variant="secondary"

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { useSaveMicrosite, type Microsite } from '../../api/microsite';
@@ -12,6 +13,7 @@ import { useToast } from '../ui';
 import SlugField, { SLUG_PATTERN } from './SlugField';
 
 const MAX_DESCRIPTION_LENGTH = 5000;
+const DESCRIPTION_HEIGHT = 150;
 
 const schema = z.object({
   slug: z.string().regex(SLUG_PATTERN, { error: () => i18n.t('microsite.editor.slug_format') }),
@@ -66,6 +68,7 @@ export default function MicrositeForm({ microsite }: Props) {
         name="description.en"
         kind="multiline"
         label={t('microsite.editor.description_en')}
+        style={styles.englishText}
         optional
       />
       <FormTextField
@@ -73,9 +76,16 @@ export default function MicrositeForm({ microsite }: Props) {
         name="description.ar"
         kind="multiline"
         label={t('microsite.editor.description_ar')}
+        style={styles.arabicText}
         hint={t('microsite.editor.description_hint')}
         optional
       />
     </FormScreen>
   );
 }
+
+// Each description is aligned for its own language, whatever the app's language is.
+const styles = StyleSheet.create({
+  englishText: { minHeight: DESCRIPTION_HEIGHT, textAlign: 'left', writingDirection: 'ltr' },
+  arabicText: { minHeight: DESCRIPTION_HEIGHT, textAlign: 'right', writingDirection: 'rtl' },
+});

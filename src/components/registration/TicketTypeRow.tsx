@@ -8,11 +8,12 @@ import { spacing, type Tone } from '../../theme';
 import { joinDetails } from '../../utils/bidi';
 import { AppText, ProgressBar, Row, StatusBadge, Touchable } from '../ui';
 
-const STATUS_TONES: Record<TicketType['salesStatus'], Tone> = {
+const STATUS_TONES: Record<TicketType['salesStatus'] | 'team_only', Tone> = {
   on_sale: 'success',
   scheduled: 'info',
   sold_out: 'danger',
   ended: 'neutral',
+  team_only: 'neutral',
 };
 
 type Props = { ticketType: TicketType; timeZone: string; onPress: () => void };
@@ -22,13 +23,14 @@ export default function TicketTypeRow({ ticketType, timeZone, onPress }: Props) 
   const { formatMoney, formatDateTime, formatShortDate } = useFormatters();
   const { currency } = useWorkspace();
   const { name, price, isPaid, sold, quantity, salesStart, salesEnd, salesStatus } = ticketType;
+  const status = salesStatus !== 'sold_out' && !ticketType.isPublic ? 'team_only' : salesStatus;
   const soldLabel = t('registration.tickets.sold', { sold, quantity });
 
   function describeSalesWindow(): string | null {
-    if (salesStatus === 'scheduled' && salesStart) {
+    if (status === 'scheduled' && salesStart) {
       return t('registration.tickets.from', { time: formatDateTime(salesStart, timeZone) });
     }
-    if (salesStatus === 'on_sale' && salesEnd) {
+    if (status === 'on_sale' && salesEnd) {
       return t('registration.tickets.until', { date: formatShortDate(salesEnd, timeZone) });
     }
     return null;
@@ -50,8 +52,8 @@ export default function TicketTypeRow({ ticketType, timeZone, onPress }: Props) 
           {joinDetails([soldLabel, describeSalesWindow()])}
         </AppText>
         <StatusBadge
-          label={t(`registration.tickets.status.${salesStatus}`)}
-          tone={STATUS_TONES[salesStatus]}
+          label={t(`registration.tickets.status.${status}`)}
+          tone={STATUS_TONES[status]}
         />
       </Row>
     </Touchable>

@@ -17,6 +17,7 @@ import {
   FormMoneyField,
   FormNumberField,
   FormSheet,
+  FormSwitchField,
   FormTextField,
   optionalText,
   requiredAmount,
@@ -34,6 +35,7 @@ function buildSchema(currency: string) {
     quantity: requiredInteger({ max: MAX_QUANTITY }),
     salesStart: optionalText(),
     salesEnd: optionalText(),
+    isPublic: z.boolean(),
   });
 }
 
@@ -56,6 +58,7 @@ export default function TicketTypeSheet({ event, ticketType, onClose }: Props) {
       quantity: ticketType ? String(ticketType.quantity) : '',
       salesStart: ticketType?.salesStart ?? '',
       salesEnd: ticketType?.salesEnd ?? '',
+      isPublic: ticketType?.isPublic ?? true,
     },
   });
   const { control } = form;
@@ -132,6 +135,12 @@ export default function TicketTypeSheet({ event, ticketType, onClose }: Props) {
         name="quantity"
         label={t('registration.tickets.form.quantity')}
         hint={t('registration.tickets.form.quantity_hint', { capacity: event.capacity })}
+      />
+      <FormSwitchField
+        control={control}
+        name="isPublic"
+        label={t('registration.tickets.form.public')}
+        hint={t('registration.tickets.form.public_hint')}
       />
       <FormDateTimeField
         control={control}

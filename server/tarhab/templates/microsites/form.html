@@ -14,7 +14,7 @@
     <div class="options">
       {% for ticket in tickets %}
       {% set is_available = ticket.id in available_ids %}
-      <label class="option{{ ' unavailable' if not is_available }}">
+      <label class="option{{ ' priced' if ticket.price }}{{ ' unavailable' if not is_available }}">
         <input type="radio" name="ticketTypeId" value="{{ ticket.id }}"{{ " disabled" if not is_available }}{{ " checked" if is_available and ticket.id == selected_id }}>
         {{ ticket_summary(ticket) }}
       </label>
@@ -23,7 +23,7 @@
     {% if selected_id not in available_ids %}<input type="hidden" name="ticketTypeId" value="{{ selected_id }}">{% endif %}
     {{ ui.field_error("ticketTypeId", errors.ticketTypeId) }}
     {% if tickets | selectattr("id", "in", available_ids) | selectattr("price") | list %}
-    <p class="hint">{{ _("You don’t pay on this page. We hold your seat, and your ticket shows how to pay.") }}</p>
+    <p class="hint payment-note">{{ _("You don’t pay on this page. We hold your seat, and your ticket shows how to pay.") }}</p>
     {% endif %}
   </fieldset>
   {{ ui.text_field("name", _("Full name"), form.get("name", ""), errors.name, attributes={"autocomplete": "name", "autocapitalize": "words", "maxlength": max_name_length}) }}

@@ -2,7 +2,12 @@ import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useCurrentMember } from '../hooks/useSession';
-import { useQueuedList, useQueuedMutation, useQueuedRecord } from '../offline/mutations/hooks';
+import {
+  useIsNewRecord,
+  useQueuedList,
+  useQueuedMutation,
+  useQueuedRecord,
+} from '../offline/mutations/hooks';
 import { buildRequest } from '../offline/mutations/requests';
 import { generateId } from '../utils/ids';
 import { createSearchMatcher, normalizeSearchText } from '../utils/search';
@@ -42,6 +47,12 @@ function createContactMatcher({ kind, search, tag }: ContactFilter) {
     (!search || matchesSearch(buildSearchText(contact)));
 }
 
+function countByKind(contacts: Contact[]): Record<ContactKind, number> {
+  const counts = { lead: 0, client: 0, vendor: 0 };
+  for (const { kind } of contacts) counts[kind] += 1;
+  return counts;
+}
+
 /** Returns a function that lists the contacts of every cached list, each in its newest version. */
 function useCachedContacts() {
   const queryCache = useQueryClient().getQueryCache();
@@ -65,11 +76,19 @@ export function useContacts(filter: ContactFilter) {
   const list = useApiList('/contacts', { query }, { keepsPreviousData: true });
   const matchesFilter = createContactMatcher(query);
   const cachedContacts = isOnline ? [] : listCachedContacts();
-  const usesCache = cachedContacts.length > 0;
-  const serverItems = usesCache ? cachedContacts.filter(matchesFilter) : list.items;
-  const items = useQueuedList('contact', serverItems, matchesFilter);
+  const offlineContacts = useQueuedList('contact', cachedContacts);
+  const onlineContacts = useQueuedList('contact', list.items, matchesFilter);
+  const counts = list.firstPage?.counts;
 
-  return { ...list, items, ...(usesCache && { error: null, isLoading: false }) };
+  if (isOnline || offlineContacts.length === 0) return { ...list, items: onlineContacts, counts };
+  const matches = offlineContacts.filter(createContactMatcher({ ...query, kind: undefined }));
+  return {
+    ...list,
+    items: matches.filter(matchesFilter),
+    counts: countByKind(matches),
+    error: null,
+    isLoading: false,
+  };
 }
 
 export function useContact(contactId: string | undefined, mutationId?: string) {
@@ -96,7 +115,8 @@ export function useTimeline(contactId: string) {
     list.items,
     (note) => note.contactId === contactId,
   );
-  return { ...list, items };
+  const isNewContact = useIsNewRecord(contactId);
+  return { ...list, items, ...(isNewContact && { error: null, isLoading: false }) };
 }
 
 /** The queued writes of contacts and notes. `amendsId` is the refused entry being corrected. */
@@ -142,8 +162,7 @@ export function useContactMutations(amendsId?: string) {
     });
   }
 
-  function createNote(contactId: string, text: string) {
-    const id = generateId();
+  function createNote(contactId: string, text: string, id = generateId()) {
     const note: TimelineItem = {
       id,
       kind: 'note',

@@ -84,7 +84,9 @@ class TimelineItemSchema(OutputSchema):
         metadata={"description": "A payment's invoice, a message's event, or else `id`."}
     )
     text = fields.String(
-        metadata={"description": "The note, document number, expense category or event name."}
+        metadata={
+            "description": "The note, the document number, or the name of the category, event or message."
+        }
     )
     status = fields.String(
         allow_none=True,

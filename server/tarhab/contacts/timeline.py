@@ -24,7 +24,9 @@ from tarhab.core.records import Values, get_record
 from tarhab.events.models import Event
 from tarhab.expenses.models import Expense
 from tarhab.expenses.operations import build_visibility_filter
+from tarhab.guests.models import Guest
 from tarhab.invoices.models import Invoice, Payment
+from tarhab.messaging.models import Message, MessageSend
 from tarhab.quotations.models import Quotation, QuotationStatus
 from tarhab.workspaces.models import Member, get_active_workspace
 
@@ -36,7 +38,12 @@ _KIND_TYPE = Enum(
 
 def list_timeline(member: Member, contact_id: UUID, query: Values) -> Page[Any]:
     contact = get_record(Contact, contact_id)
-    sources = [_select_notes(contact), _select_events(contact), _select_expenses(contact, member)]
+    sources = [
+        _select_notes(contact),
+        _select_events(contact),
+        _select_messages(contact),
+        _select_expenses(contact, member),
+    ]
     if member.is_manager:
         sources += [
             _select_quotations(contact),
@@ -64,6 +71,21 @@ def _select_notes(contact: Contact) -> _ItemSelect:
 
 def _select_events(contact: Contact) -> _ItemSelect:
     return _select_items(Event, TimelineKind.EVENT, Event.name).where(Event.client_id == contact.id)
+
+
+def _select_messages(contact: Contact) -> _ItemSelect:
+    return (
+        _select_items(
+            MessageSend,
+            TimelineKind.MESSAGE,
+            Message.name,
+            target_id=Message.event_id,
+            status=MessageSend.status,
+        )
+        .join(Message, Message.id == MessageSend.message_id)
+        .join(Guest, Guest.id == MessageSend.guest_id)
+        .where(Guest.contact_id == contact.id)
+    )
 
 
 def _select_expenses(contact: Contact, member: Member) -> _ItemSelect:

@@ -14,6 +14,11 @@ export const CONTACT_KINDS = ['lead', 'client', 'vendor'] as const;
 export const MAX_TAG_LENGTH = 40;
 export const MAX_TAG_COUNT = 20;
 
+export function appendTag(tags: string[], text: string): string[] {
+  const tag = text.trim().replace(/\s+/g, ' ');
+  return tag === '' || tags.includes(tag) ? tags : [...tags, tag];
+}
+
 /** `country` decides the format of the VAT number. */
 export function createContactSchema(country: string) {
   return z
@@ -24,6 +29,8 @@ export function createContactSchema(country: string) {
       phone: optionalPhone(),
       email: optionalEmail(),
       tags: z.array(z.string()),
+      // A tag that was typed but not added is saved too.
+      tagDraft: z.string(),
       isBusiness: z.boolean(),
       vatNumber: optionalVatNumber(country),
       crNumber: optionalText(30),
@@ -34,7 +41,11 @@ export function createContactSchema(country: string) {
       postalCode: optionalText(20),
       country: optionalText(),
     })
-    .transform((fields) => ({ ...fields, isBusiness: fields.isBusiness || !!fields.vatNumber }));
+    .transform(({ tagDraft, ...fields }) => ({
+      ...fields,
+      tags: appendTag(fields.tags, tagDraft),
+      isBusiness: fields.isBusiness || !!fields.vatNumber,
+    }));
 }
 
 export type ContactFormValues = z.input<ReturnType<typeof createContactSchema>>;
@@ -47,6 +58,7 @@ export function toContactFormValues(kind: ContactKind, contact?: Contact): Conta
     phone: groupPhoneDigits(contact?.phone ?? ''),
     email: contact?.email ?? '',
     tags: contact?.tags ?? [],
+    tagDraft: '',
     isBusiness: contact?.isBusiness ?? false,
     vatNumber: contact?.vatNumber ?? '',
     crNumber: contact?.crNumber ?? '',

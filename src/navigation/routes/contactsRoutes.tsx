@@ -1,4 +1,7 @@
 import type { ContactKind } from '../../api/contacts';
+import ContactDetailScreen from '../../screens/contacts/ContactDetailScreen';
+import ContactFormScreen from '../../screens/contacts/ContactFormScreen';
+import NoteFormScreen from '../../screens/contacts/NoteFormScreen';
 import { RootStack } from '../RootStack';
 
 export type ContactsParamList = {
@@ -7,4 +10,14 @@ export type ContactsParamList = {
   NoteForm: { contactId: string; mutationId?: string };
 };
 
-export const contactsRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const contactsRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen
+      name="ContactDetail"
+      component={ContactDetailScreen}
+      getId={({ params }) => params.contactId}
+    />
+    <RootStack.Screen name="ContactForm" component={ContactFormScreen} />
+    <RootStack.Screen name="NoteForm" component={NoteFormScreen} />
+  </RootStack.Group>
+);

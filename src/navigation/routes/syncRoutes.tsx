@@ -1,5 +1,10 @@
+import RefusedChangesScreen from '../../screens/sync/RefusedChangesScreen';
 import { RootStack } from '../RootStack';
 
-export type SyncParamList = Record<never, never>;
+export type SyncParamList = { RefusedChanges: undefined };
 
-export const syncRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const syncRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="RefusedChanges" component={RefusedChangesScreen} />
+  </RootStack.Group>
+);

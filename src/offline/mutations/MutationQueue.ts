@@ -175,8 +175,8 @@ export class MutationQueue {
   }
 
   private async recordRefusal(entry: QueueEntry, error: ApiError): Promise<void> {
-    const { message, fieldErrors } = error;
-    await this.saveEntry({ ...entry, refusal: { message, fieldErrors } });
+    const { code, message, fieldErrors } = error;
+    await this.saveEntry({ ...entry, refusal: { code, message, fieldErrors } });
     this.submitListeners.get(entry.id)?.(error);
     // A refusal often means that the record changed on the server.
     void this.refetchQueries();

@@ -33,6 +33,14 @@ export function useRefusedEntry(mutationId: string | undefined): QueueEntry | un
   return entry;
 }
 
+/** Whether the create of `recordId` is still queued, so that requests for it are bound to fail. */
+export function useIsNewRecord(recordId: string | undefined): boolean {
+  const { pending, synced } = useQueueSnapshot();
+  return [...synced, ...pending].some(
+    (entry) => entry.action === 'create' && entry.recordId === recordId,
+  );
+}
+
 /** Applies the queued writes to `items`. `belongsToList` filters the new and changed records. */
 export function useQueuedList<Item extends { id: string }>(
   resource: Resource,
@@ -55,14 +63,12 @@ export function useQueuedRecord<Item extends { id: string }>(
   const snapshot = useQueueSnapshot();
   const refusedEntry = useRefusedEntry(mutationId);
   const pending = refusedEntry ? [refusedEntry, ...snapshot.pending] : snapshot.pending;
-  const isUnknownToServer = [...snapshot.synced, ...pending].some(
-    (entry) => entry.action === 'create' && entry.recordId === recordId,
-  );
+  const isNewRecord = useIsNewRecord(recordId) || refusedEntry?.action === 'create';
   const records = overlayEntries(data ? [data] : [], resource, { ...snapshot, pending });
   return {
     // A deleted record stays on its screen while that screen closes.
     data: records.find(({ id }) => id === recordId) ?? data,
-    error: isUnknownToServer ? null : error,
+    error: isNewRecord ? null : error,
     refetch,
   };
 }

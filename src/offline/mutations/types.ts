@@ -40,7 +40,7 @@ export interface QueueEntry extends Mutation {
   /** Also the idempotency key. */
   id: string;
   sequence: number;
-  refusal?: { message: string; fieldErrors: Record<string, string> };
+  refusal?: { code: string; message: string; fieldErrors: Record<string, string> };
 }
 
 export interface QueueSnapshot {

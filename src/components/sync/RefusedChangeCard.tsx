@@ -24,6 +24,7 @@ const RESOURCE_ICONS: Record<Resource, IconName> = {
   note: 'note-text-outline',
   task: 'checkbox-marked-circle-outline',
   expense: 'wallet-outline',
+  badge: 'badge-account-horizontal-outline',
   receipt: 'receipt-text-outline',
   logo: 'image-outline',
   cover: 'image-outline',

@@ -4,7 +4,7 @@ import type { RootStackParamList } from '../../navigation/types';
 export type MediaPurpose = 'receipt' | 'logo' | 'cover';
 
 /** A write to a `MediaPurpose` resource sets or removes that image of the record. */
-export type Resource = 'contact' | 'note' | 'task' | 'expense' | MediaPurpose;
+export type Resource = 'contact' | 'note' | 'task' | 'expense' | 'badge' | MediaPurpose;
 
 export interface StoredRequest {
   method: Exclude<HttpMethod, 'get'>;

@@ -1,3 +1,5 @@
+import QuotationDetailScreen from '../../screens/quotations/QuotationDetailScreen';
+import QuotationFormScreen from '../../screens/quotations/QuotationFormScreen';
 import { RootStack } from '../RootStack';
 
 export type QuotationsParamList = {
@@ -5,4 +7,9 @@ export type QuotationsParamList = {
   QuotationForm: { quotationId?: string; eventId?: string; clientId?: string } | undefined;
 };
 
-export const quotationsRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const quotationsRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="QuotationDetail" component={QuotationDetailScreen} />
+    <RootStack.Screen name="QuotationForm" component={QuotationFormScreen} />
+  </RootStack.Group>
+);

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useQuotationAction, type Quotation, type QuotationAction } from '../../api/quotations';
+import { Button, Footer, IconButton, useToast } from '../ui';
+import ConvertButton from './ConvertButton';
+import RefuseQuotationSheet from './RefuseQuotationSheet';
+
+type StatusAction = Exclude<QuotationAction, 'duplicate'>;
+
+type Props = { quotation: Quotation; isSharing: boolean; onShare: () => void };
+
+/** The next step of a quotation in each status. */
+export default function QuotationFooter({ quotation, isSharing, onShare }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const statusAction = useQuotationAction(quotation.id);
+  const [refusal, setRefusal] = useState<'reject' | 'decline' | null>(null);
+  const { status, canApprove, invoice } = quotation;
+
+  function runAction(action: StatusAction) {
+    statusAction.mutate(action, {
+      onSuccess: (result) => showToast(t(`quotations.status_changed.${result.status}`)),
+      onError: (error) => showToast(error.message, 'danger'),
+    });
+  }
+
+  function renderActionButton(action: StatusAction) {
+    return (
+      <Button
+        label={t(`quotations.actions.${action}`)}
+        variant={action === 'withdraw' ? 'secondary' : 'primary'}
+        busy={statusAction.isPending}
+        onPress={() => runAction(action)}
+      />
+    );
+  }
+
+  function renderRefusalButton(action: 'reject' | 'decline') {
+    return (
+      <Button
+        label={t(`quotations.actions.${action}`)}
+        variant="secondary"
+        onPress={() => setRefusal(action)}
+      />
+    );
+  }
+
+  function getNote() {
+    if (status === 'converted') return t('quotations.detail.already_invoiced');
+    if (status === 'sent') return t('quotations.detail.ask_answer');
+    if (status === 'pending_approval' && !canApprove) return t('quotations.detail.own_item');
+    return undefined;
+  }
+
+  const isAwaitingDecision = status === 'sent' || canApprove;
+
+  return (
+    <>
+      <Footer note={getNote()}>
+        {!isAwaitingDecision && !invoice && (
+          <IconButton
+            variant="square"
+            icon="share-variant-outline"
+            label={t('finance.share_pdf')}
+            busy={isSharing}
+            onPress={onShare}
+          />
+        )}
+        {status === 'draft' && renderActionButton('submit')}
+        {canApprove && renderRefusalButton('reject')}
+        {status === 'pending_approval' && renderActionButton(canApprove ? 'approve' : 'withdraw')}
+        {status === 'approved' && renderActionButton('send')}
+        {status === 'sent' && renderRefusalButton('decline')}
+        {status === 'sent' && renderActionButton('accept')}
+        {(status === 'rejected' || status === 'expired') && (
+          <Button
+            label={t('quotations.actions.revise')}
+            onPress={() => navigation.navigate('QuotationForm', { quotationId: quotation.id })}
+          />
+        )}
+        {invoice && (
+          <Button
+            variant="secondary"
+            label={t('quotations.actions.view_invoice')}
+            onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
+          />
+        )}
+        {(status === 'accepted' || status === 'converted') && (
+          <ConvertButton quotation={quotation} />
+        )}
+      </Footer>
+      {refusal && (
+        <RefuseQuotationSheet
+          quotationId={quotation.id}
+          action={refusal}
+          onClose={() => setRefusal(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Quotation } from '../../api/quotations';
+import { useFormatters } from '../../hooks/useFormatters';
+import { isolateText } from '../../utils/bidi';
+import { Banner } from '../ui';
+
+type Props = { quotation: Quotation };
+
+/** Explains the current status, where the badge does not say enough. */
+export default function QuotationNotice({ quotation }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { approverName, rejectionReason, declineReason, validUntil } = quotation;
+
+  switch (quotation.status) {
+    case 'draft':
+      return rejectionReason ? (
+        <Banner tone="warning" title={t('quotations.notice.returned')} message={rejectionReason} />
+      ) : null;
+    case 'approved':
+      return (
+        <Banner
+          tone="success"
+          message={
+            approverName
+              ? t('quotations.notice.approved_by', { name: isolateText(approverName) })
+              : t('quotations.notice.no_approval_needed')
+          }
+        />
+      );
+    case 'rejected':
+      return (
+        <Banner
+          tone="warning"
+          title={t('quotations.notice.declined')}
+          message={declineReason ?? t('quotations.notice.no_reason')}
+        />
+      );
+    case 'expired':
+      return (
+        <Banner
+          tone="warning"
+          message={t('quotations.notice.expired', { date: formatDate(validUntil) })}
+        />
+      );
+    default:
+      return null;
+  }
+}

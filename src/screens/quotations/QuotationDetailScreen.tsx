@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { useQuotation } from '../../api/quotations';
+import QueryScreen from '../../components/app/QueryScreen';
+import QuotationDetail from '../../components/quotations/QuotationDetail';
+import { ListSkeleton, ScreenHeader } from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/types';
+
+export default function QuotationDetailScreen({ route }: RootScreenProps<'QuotationDetail'>) {
+  const { t } = useTranslation();
+  const quotationQuery = useQuotation(route.params.quotationId);
+
+  return (
+    <QueryScreen
+      query={quotationQuery}
+      header={<ScreenHeader />}
+      skeleton={<ListSkeleton variant="detail" />}
+      errorTitle={t('quotations.detail.error')}
+    >
+      {(quotation) => <QuotationDetail key={quotation.id} quotation={quotation} onRefresh={quotationQuery.refetch} />}
+    </QueryScreen>
+  );
+}

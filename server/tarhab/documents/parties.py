@@ -4,6 +4,7 @@ from dataclasses import asdict, dataclass
 
 from tarhab.contacts.models import Contact
 from tarhab.core.database import JsonObject
+from tarhab.core.tenancy import get_tenant
 from tarhab.workspaces.models import LegalIdentity, Workspace
 
 
@@ -18,7 +19,7 @@ class Party:
     district: str | None = None
     city: str | None = None
     postal_code: str | None = None
-    # Known for the seller only.
+    # None for a consumer who is known only by name.
     country: str | None = None
 
     def to_json(self) -> JsonObject:
@@ -31,12 +32,12 @@ def build_seller(workspace: Workspace) -> Party:
 
 
 def build_buyer(contact: Contact) -> Party:
-    return _build_party(contact.company or contact.name, contact, is_business=contact.is_business)
+    name = contact.company or contact.name
+    country = contact.country or get_tenant().country
+    return _build_party(name, contact, is_business=contact.is_business, country=country)
 
 
-def _build_party(
-    name: str, identity: LegalIdentity, *, is_business: bool, country: str | None = None
-) -> Party:
+def _build_party(name: str, identity: LegalIdentity, *, is_business: bool, country: str) -> Party:
     return Party(
         name=name,
         is_business=is_business,

@@ -8,18 +8,19 @@ from flask_babel import gettext as _
 
 from tarhab.core.errors import InvalidInputError, RuleError
 from tarhab.core.money import Totals, calculate_vat, sum_totals
-from tarhab.core.records import Values, get_record, lock_record
+from tarhab.core.records import Values, get_record
 from tarhab.core.tenancy import get_tenant
 from tarhab.documents.lines import Line
 from tarhab.documents.parties import Party, build_buyer
 from tarhab.einvoicing.models import SubmissionStatus
 from tarhab.invoices.issuing import get_issue_date, issue_document
 from tarhab.invoices.models import Invoice, InvoiceKind
+from tarhab.invoices.settlement import lock_invoice, settle_invoice
 
 
 def issue_credit_note(invoice_id: UUID, values: Values) -> Invoice:
     """Credit the net amounts in `values["lines"]`; without them, all that is still uncredited."""
-    invoice = lock_record(Invoice, invoice_id)
+    invoice = lock_invoice(invoice_id)
     _require_creditable(invoice)
     credit_note = Invoice(
         id=values.get("id"),
@@ -36,7 +37,7 @@ def issue_credit_note(invoice_id: UUID, values: Values) -> Invoice:
     issue_document(credit_note, invoice.event)
     invoice.amount_credited += credit_note.total
     invoice.vat_credited += credit_note.vat_total
-    invoice.update_status()
+    settle_invoice(invoice)
     return credit_note
 
 

@@ -11,9 +11,10 @@ from sqlalchemy.orm import contains_eager
 from tarhab.core.clock import get_now, get_today
 from tarhab.core.errors import InvalidInputError, RuleError
 from tarhab.core.pagination import Page, fetch_page
-from tarhab.core.records import Values, get_record, insert_record, lock_record
+from tarhab.core.records import Values, get_record, insert_record
 from tarhab.events.models import Event
 from tarhab.invoices.models import Invoice, Payment, PaymentKind
+from tarhab.invoices.settlement import lock_invoice, settle_invoice
 from tarhab.workspaces.models import get_active_workspace
 
 
@@ -26,7 +27,7 @@ def list_payments(query: Values) -> Page[Payment]:
 
 def record_payment(invoice_id: UUID, values: Values) -> Payment:
     """`values` holds `amount` and `method`, and optionally `id`, `paid_at` and `note`."""
-    invoice = lock_record(Invoice, invoice_id)
+    invoice = lock_invoice(invoice_id)
     if values["amount"] > invoice.balance:
         raise RuleError("amount_exceeds_balance", _("Amount exceeds balance"), field="amount")
     return _apply_payment(invoice, Payment(**{**values, "paid_at": _resolve_paid_at(values)}))
@@ -34,7 +35,7 @@ def record_payment(invoice_id: UUID, values: Values) -> Payment:
 
 def record_refund(invoice_id: UUID, values: Values) -> Payment:
     """`values` is that of `record_payment`, with the reason as `note`."""
-    invoice = lock_record(Invoice, invoice_id)
+    invoice = lock_invoice(invoice_id)
     if values["amount"] > invoice.refund_due:
         message = _("A refund can’t be more than the overpaid amount.")
         raise RuleError("amount_exceeds_overpayment", message, field="amount")
@@ -45,7 +46,7 @@ def record_refund(invoice_id: UUID, values: Values) -> Payment:
 def reverse_payment(payment_id: UUID, reason: str) -> Payment:
     """Cancel a mistyped payment or refund. The reversal takes its date, so no report keeps it."""
     payment = get_record(Payment, payment_id)
-    invoice = lock_record(Invoice, payment.invoice_id)
+    invoice = lock_invoice(payment.invoice_id)
     is_reversed = any(other.reversed_payment_id == payment.id for other in invoice.payments)
     if is_reversed or payment.kind == PaymentKind.REVERSAL:
         raise RuleError("already_reversed", _("This payment has already been reversed."))
@@ -75,5 +76,5 @@ def _resolve_paid_at(values: Values) -> datetime:
 def _apply_payment(locked_invoice: Invoice, payment: Payment) -> Payment:
     payment.invoice_id = locked_invoice.id
     locked_invoice.amount_paid += payment.amount
-    locked_invoice.update_status()
+    settle_invoice(locked_invoice)
     return insert_record(payment)

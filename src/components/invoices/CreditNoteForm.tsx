@@ -26,7 +26,7 @@ export default function CreditNoteForm({ invoice, onIssued }: Props) {
   const schema = createCreditNoteSchema(currency, uncreditedAmounts);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { reason: '', scope: 'whole', amounts: invoice.lines.map(() => '') },
+    defaultValues: { reason: '', scope: 'whole' as const, amounts: invoice.lines.map(() => '') },
   });
   const scope = useWatch({ control: form.control, name: 'scope' });
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInvoices, useReceivables, type InvoiceFilter } from '../../api/invoices';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { FilterChips, ListToolbar, PagedList, SearchField } from '../ui';
 import InvoiceRow from './InvoiceRow';
 import ReceivablesCard from './ReceivablesCard';
@@ -16,7 +15,7 @@ export default function InvoiceList() {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<InvoiceFilter | 'all'>('all');
-  const search = useDebouncedValue(searchText.trim());
+  const search = searchText.trim();
   const { data: receivables, refetch: refetchReceivables } = useReceivables();
   const invoices = useInvoices({
     search: search || undefined,

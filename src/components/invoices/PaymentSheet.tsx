@@ -10,7 +10,6 @@ import { useWorkspaceMoney } from '../documents/useWorkspaceMoney';
 import {
   FormDateField,
   FormMoneyField,
-  FormSegmentedField,
   FormSheet,
   FormTextField,
   optionalText,
@@ -18,14 +17,14 @@ import {
   requiredText,
 } from '../form';
 import { useToast } from '../ui';
+import FormPaymentMethodField, { PAYMENT_METHODS } from './FormPaymentMethodField';
 
-const METHODS = ['cash', 'transfer', 'card', 'other'] as const;
 const MAX_NOTE_LENGTH = 500;
 
 function createPaymentSchema(currency: string, isRefund: boolean) {
   return z.object({
     amount: requiredAmount(currency),
-    method: z.enum(METHODS),
+    method: z.enum(PAYMENT_METHODS),
     paidAt: requiredText(),
     note: isRefund ? requiredText(MAX_NOTE_LENGTH) : optionalText(MAX_NOTE_LENGTH),
   });
@@ -47,7 +46,7 @@ export default function PaymentSheet({ invoice, kind, onClose }: Props) {
   const today = toIsoDate(new Date(), timezone);
   const form = useForm({
     resolver: zodResolver(createPaymentSchema(currency, isRefund)),
-    defaultValues: { amount: '', method: 'transfer', paidAt: today, note: '' },
+    defaultValues: { amount: '', method: 'transfer' as const, paidAt: today, note: '' },
   });
 
   async function savePayment({ paidAt: day, note, ...values }: PaymentValues) {
@@ -80,12 +79,7 @@ export default function PaymentSheet({ invoice, kind, onClose }: Props) {
         currency={currency}
         action={{ label: t(`invoices.${kind}.full_amount`), onPress: fillMaxAmount }}
       />
-      <FormSegmentedField
-        control={form.control}
-        name="method"
-        label={t('invoices.payment.method')}
-        options={METHODS.map((value) => ({ value, label: t(`invoices.method.${value}`) }))}
-      />
+      <FormPaymentMethodField control={form.control} name="method" />
       <FormDateField control={form.control} name="paidAt" label={t('invoices.payment.date')} />
       <FormTextField
         control={form.control}

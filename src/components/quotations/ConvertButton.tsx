@@ -5,16 +5,30 @@ import type { ApiError } from '../../api/ApiError';
 import { useConvertQuotation, type Quotation } from '../../api/quotations';
 import { isolateLtr } from '../../utils/bidi';
 import { useLegalDetailsPrompt } from '../documents/useLegalDetailsPrompt';
-import { Button, useToast } from '../ui';
+import { Button, useConfirm, useToast } from '../ui';
 
 type Props = { quotation: Quotation };
 
 export default function ConvertButton({ quotation }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const showToast = useToast();
   const conversion = useConvertQuotation(quotation.id);
   const { issueWithLegalDetails, legalDetailsSheet } = useLegalDetailsPrompt();
+
+  async function explainRefusal({ code, message }: ApiError) {
+    if (code !== 'buyer_details_missing') {
+      showToast(message, 'danger');
+      return;
+    }
+    const isConfirmed = await confirm({
+      title: t('finance.legal.client_title'),
+      message,
+      confirmLabel: t('finance.legal.edit_client'),
+    });
+    if (isConfirmed) navigation.navigate('ContactForm', { contactId: quotation.clientId });
+  }
 
   function convertQuotation() {
     issueWithLegalDetails(conversion.mutateAsync).then(
@@ -22,7 +36,7 @@ export default function ConvertButton({ quotation }: Props) {
         showToast(t('invoices.issued', { number: isolateLtr(invoice.number) }));
         navigation.navigate('InvoiceDetail', { invoiceId: invoice.id });
       },
-      (error: ApiError) => showToast(error.message, 'danger'),
+      explainRefusal,
     );
   }
 

@@ -54,6 +54,12 @@ export default function QuotationForm({ quotation, eventId = '', clientId = '', 
     },
   });
 
+  function fillClient(eventClientId: string | null) {
+    if (eventClientId && !form.getValues('clientId')) {
+      form.setValue('clientId', eventClientId, { shouldValidate: true });
+    }
+  }
+
   async function saveQuotation(values: z.output<typeof quotationSchema>) {
     const savedQuotation = await save.mutateAsync(values);
     showToast(t('quotations.form.saved'));
@@ -71,8 +77,8 @@ export default function QuotationForm({ quotation, eventId = '', clientId = '', 
       {quotation && quotation.status !== 'draft' && (
         <Banner tone="warning" message={t('quotations.form.returns_to_draft')} />
       )}
-      <ContactSelectField control={form.control} name="clientId" label={t('finance.form.client')} />
-      <EventSelectField control={form.control} name="eventId" label={t('finance.form.event')} />
+      <ContactSelectField control={form.control} name="clientId" kind="client" label={t('finance.form.client')} />
+      <EventSelectField control={form.control} name="eventId" label={t('finance.form.event')} onSelect={(event) => fillClient(event.clientId)} />
       <FormLinesField control={form.control} name="lines" />
       <FormDateField
         control={form.control}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useQuotations, type QuotationStatus } from '../../api/quotations';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { FilterChips, ListToolbar, PagedList, SearchField } from '../ui';
 import QuotationRow from './QuotationRow';
 
@@ -24,7 +23,7 @@ export default function QuotationList() {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<QuotationStatus | 'all'>('all');
-  const search = useDebouncedValue(searchText.trim());
+  const search = searchText.trim();
   const quotations = useQuotations({
     search: search || undefined,
     status: status === 'all' ? undefined : status,

@@ -9,6 +9,7 @@ import EventPaymentList from '../../components/finance/EventPaymentList';
 import ProfitCard from '../../components/finance/ProfitCard';
 import { Banner, Button, Footer, Screen, SegmentedControl, Skeleton } from '../../components/ui';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
+import { radius } from '../../theme';
 
 const SEGMENTS = ['payments', 'expenses', 'documents'] as const;
 const PROFIT_CARD_HEIGHT = 180;
@@ -24,7 +25,7 @@ export default function EventFinanceScreen() {
   // Expenses work offline, so a profit that cannot load does not replace the screen.
   function renderProfit() {
     if (finance) return <ProfitCard finance={finance} />;
-    if (!error) return <Skeleton height={PROFIT_CARD_HEIGHT} />;
+    if (!error) return <Skeleton height={PROFIT_CARD_HEIGHT} borderRadius={radius.summaryCard} />;
     return (
       <Banner
         title={t('finance.profit.error')}

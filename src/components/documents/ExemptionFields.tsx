@@ -16,7 +16,9 @@ export default function ExemptionFields({ control }: Props) {
   const options = (exemptions.data?.items ?? []).map(({ code, category, name }) => ({
     value: code,
     label:
-      code === OUT_OF_SCOPE_CODE ? name : joinDetails([t(`finance.vat_category.${category}`), name]),
+      code === OUT_OF_SCOPE_CODE
+        ? name
+        : joinDetails([t(`finance.vat_category.${category}`), name]),
   }));
 
   return (

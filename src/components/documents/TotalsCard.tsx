@@ -15,7 +15,11 @@ export default function TotalsCard({ totals }: Props) {
       <LabelValueRow label={t('finance.totals.subtotal')} value={formatAmount(totals.subtotal)} />
       <LabelValueRow label={t('finance.totals.vat')} value={formatAmount(totals.vatTotal)} />
       <Divider />
-      <LabelValueRow label={t('finance.totals.total')} value={formatMoney(totals.total)} emphasized />
+      <LabelValueRow
+        label={t('finance.totals.total')}
+        value={formatMoney(totals.total)}
+        emphasized
+      />
     </Card>
   );
 }

@@ -8,7 +8,10 @@ import { useToast } from '../ui';
 const A4_PAGE_SIZE = { width: 595, height: 842 };
 
 /** Prints the page from `fetchDocument` to `<documentNumber>.pdf`, and opens the share sheet. */
-export function useSharePdf(documentNumber: string, fetchDocument: () => Promise<{ html: string }>) {
+export function useSharePdf(
+  documentNumber: string,
+  fetchDocument: () => Promise<{ html: string }>,
+) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { printer, shareService } = useServices();

@@ -30,7 +30,9 @@ export default function ProfitCard({ finance }: Props) {
         <Stat
           onBrand
           label={
-            finance.expensesIncludeVat ? t('finance.event.expenses') : t('finance.profit.net_expenses')
+            finance.expensesIncludeVat
+              ? t('finance.event.expenses')
+              : t('finance.profit.net_expenses')
           }
           value={formatMoney(finance.expenses)}
         />

@@ -40,7 +40,11 @@ export default function PaymentRow({ payment, title, detail, ...rowProps }: Prop
       {...KIND_TILES[payment.kind]}
       {...rowProps}
       title={title ?? description}
-      subtitle={joinDetails([formatShortDate(payment.paidAt, timezone), title && description, detail])}
+      subtitle={joinDetails([
+        formatShortDate(payment.paidAt, timezone),
+        title && description,
+        detail,
+      ])}
       value={formatAmount(payment.amount)}
     />
   );

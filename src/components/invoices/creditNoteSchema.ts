@@ -26,7 +26,11 @@ export function createCreditNoteSchema(currency: string, uncreditedAmounts: read
         if (error) {
           context.addIssue({ code: 'custom', path, message: error.issues[0]?.message });
         } else if (amount && Big(amount).gt(uncreditedAmounts[lineIndex] ?? 0)) {
-          context.addIssue({ code: 'custom', path, message: i18n.t('invoices.credit_note.too_much') });
+          context.addIssue({
+            code: 'custom',
+            path,
+            message: i18n.t('invoices.credit_note.too_much'),
+          });
         } else if (amount && Big(amount).gt(0)) {
           lines.push({ lineIndex, amount });
         }

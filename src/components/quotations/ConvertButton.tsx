@@ -31,13 +31,10 @@ export default function ConvertButton({ quotation }: Props) {
   }
 
   function convertQuotation() {
-    issueWithLegalDetails(conversion.mutateAsync).then(
-      (invoice) => {
-        showToast(t('invoices.issued', { number: isolateLtr(invoice.number) }));
-        navigation.navigate('InvoiceDetail', { invoiceId: invoice.id });
-      },
-      explainRefusal,
-    );
+    issueWithLegalDetails(conversion.mutateAsync).then((invoice) => {
+      showToast(t('invoices.issued', { number: isolateLtr(invoice.number) }));
+      navigation.navigate('InvoiceDetail', { invoiceId: invoice.id });
+    }, explainRefusal);
   }
 
   return (

@@ -77,8 +77,18 @@ export default function QuotationForm({ quotation, eventId = '', clientId = '', 
       {quotation && quotation.status !== 'draft' && (
         <Banner tone="warning" message={t('quotations.form.returns_to_draft')} />
       )}
-      <ContactSelectField control={form.control} name="clientId" kind="client" label={t('finance.form.client')} />
-      <EventSelectField control={form.control} name="eventId" label={t('finance.form.event')} onSelect={(event) => fillClient(event.clientId)} />
+      <ContactSelectField
+        control={form.control}
+        name="clientId"
+        kind="client"
+        label={t('finance.form.client')}
+      />
+      <EventSelectField
+        control={form.control}
+        name="eventId"
+        label={t('finance.form.event')}
+        onSelect={(event) => fillClient(event.clientId)}
+      />
       <FormLinesField control={form.control} name="lines" />
       <FormDateField
         control={form.control}

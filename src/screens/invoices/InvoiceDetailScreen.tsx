@@ -17,7 +17,9 @@ export default function InvoiceDetailScreen({ route }: RootScreenProps<'InvoiceD
       skeleton={<ListSkeleton variant="detail" />}
       errorTitle={t('invoices.detail.error')}
     >
-      {(invoice) => <InvoiceDetail key={invoice.id} invoice={invoice} onRefresh={invoiceQuery.refetch} />}
+      {(invoice) => (
+        <InvoiceDetail key={invoice.id} invoice={invoice} onRefresh={invoiceQuery.refetch} />
+      )}
     </QueryScreen>
   );
 }

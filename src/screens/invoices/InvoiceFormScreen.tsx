@@ -67,7 +67,12 @@ export default function InvoiceFormScreen({ route, navigation }: RootScreenProps
       submitLabel={t('invoices.form.issue')}
       onSubmit={issueInvoice}
     >
-      <ContactSelectField control={form.control} name="clientId" kind="client" label={t('finance.form.client')} />
+      <ContactSelectField
+        control={form.control}
+        name="clientId"
+        kind="client"
+        label={t('finance.form.client')}
+      />
       <EventSelectField
         control={form.control}
         name="eventId"

@@ -17,7 +17,13 @@ export default function QuotationDetailScreen({ route }: RootScreenProps<'Quotat
       skeleton={<ListSkeleton variant="detail" />}
       errorTitle={t('quotations.detail.error')}
     >
-      {(quotation) => <QuotationDetail key={quotation.id} quotation={quotation} onRefresh={quotationQuery.refetch} />}
+      {(quotation) => (
+        <QuotationDetail
+          key={quotation.id}
+          quotation={quotation}
+          onRefresh={quotationQuery.refetch}
+        />
+      )}
     </QueryScreen>
   );
 }

@@ -1,6 +1,6 @@
 """Workspace isolation: every ORM statement on a `WorkspaceScoped` model is filtered or fails.
 
-`docs/workspace-isolation.md` lists the statement forms that the filter does not reach.
+`docs/architecture.md` lists the statement forms that the filter does not reach.
 """
 
 from typing import Any, Protocol, TypeVar

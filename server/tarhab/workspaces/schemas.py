@@ -1,4 +1,5 @@
 from decimal import Decimal
+from typing import Any
 
 from flask_babel import gettext as _
 from marshmallow import ValidationError, fields
@@ -28,8 +29,8 @@ class Currency(Text):
 class VatRate(DecimalString):
     """A fraction: 15% is "0.15"."""
 
-    def __init__(self, *, required: bool = False) -> None:
-        super().__init__(Decimal(1), decimals=4, required=required)
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(Decimal(1), decimals=4, **kwargs)
 
 
 class LegalIdentityFields:

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Role } from '../../api/team';
+import { spacing } from '../../theme';
 import { OptionRow } from '../ui';
 
 const ROLES: Role[] = ['staff', 'manager', 'owner'];
@@ -13,7 +14,7 @@ export default function RoleOptions({ value, onChange }: Props) {
   const { t } = useTranslation();
 
   return (
-    <View role="radiogroup" aria-label={t('team.role')}>
+    <View role="radiogroup" aria-label={t('team.role')} style={styles.group}>
       {ROLES.map((role) => (
         <OptionRow
           key={role}
@@ -26,3 +27,6 @@ export default function RoleOptions({ value, onChange }: Props) {
     </View>
   );
 }
+
+// Cancels the margin that an OptionRow has in a full-width list.
+const styles = StyleSheet.create({ group: { marginHorizontal: -spacing.sm } });

@@ -7,7 +7,10 @@ import AppText from './AppText';
 const AVATAR_TONES: readonly Tone[] = ['primary', 'warning', 'success', 'info', 'danger'];
 
 function selectTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...name].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 997,
+    0,
+  );
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary';
 }
 

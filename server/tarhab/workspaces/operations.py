@@ -13,6 +13,7 @@ from tarhab.core.tenancy import activate_workspace, get_workspace_id
 from tarhab.expenses.models import Expense
 from tarhab.invoices.models import Invoice
 from tarhab.media.models import Media
+from tarhab.messaging.default_templates import add_default_templates
 from tarhab.quotations.models import Quotation
 from tarhab.registration.models import TicketType
 from tarhab.workspaces.models import Member, Role, Workspace
@@ -39,6 +40,7 @@ def create_workspace(user: User, values: Values, idempotency_key: str | None = N
     workspace = insert_record(Workspace(timezone=get_default_timezone(values["country"]), **values))
     activate_workspace(workspace)
     add_member(user, Role.OWNER)
+    add_default_templates()
     return workspace
 
 

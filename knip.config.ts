@@ -5,7 +5,7 @@ process.env.API_URL ??= 'https://api.example.com';
 
 export default {
   entry: ['dev/index.tsx', 'dev/metro.config.js', 'react-native.config.js'],
-  project: ['*.{js,ts}', '{src,dev,e2e,scripts}/**/*.{ts,tsx}'],
+  project: ['*.{js,ts}', '{src,dev,e2e,scripts,bench}/**/*.{ts,tsx}'],
   ignoreWorkspaces: ['dev'],
   ignoreIssues: { 'src/api/generated/**': ['types'] },
   // app.config.ts adds this plugin only to a build with Firebase.

@@ -27,6 +27,8 @@ from tarhab.core.records import get_record
 from tarhab.core.tenancy import across_workspaces, activate_workspace
 from tarhab.deletion.models import WorkspaceExport
 from tarhab.deletion.tables import EXPORTED_TABLES
+from tarhab.einvoicing.models import EInvoiceDocument
+from tarhab.invoices.models import Invoice
 from tarhab.mail.jobs import queue_email, register_composer
 from tarhab.mail.rendering import render_email
 from tarhab.media.models import Media
@@ -73,6 +75,7 @@ def _build_export(export: WorkspaceExport) -> None:
             table = db.metadata.tables[name]
             _write_table(archive, table, table.c.workspace_id == export.workspace_id)
         _write_images(archive)
+        _write_einvoices(archive)
     export.ready_at = get_now()
     queue_email(_EMAIL_KIND, export.id)
 
@@ -108,6 +111,15 @@ def _write_images(archive: ZipFile) -> None:
     for media in db.session.scalars(select(Media)):
         name = f"{media.purpose}s/{media.id}{mimetypes.guess_extension(media.content_type)}"
         archive.write(get_media_path(media), name, ZIP_STORED)
+
+
+def _write_einvoices(archive: ZipFile) -> None:
+    statement = select(Invoice.xml_file_name, EInvoiceDocument).join(
+        EInvoiceDocument, EInvoiceDocument.id == Invoice.einvoice_uuid
+    )
+    rows = db.session.execute(statement.execution_options(yield_per=_ROWS_PER_FETCH))
+    for file_name, document in rows:
+        archive.writestr(f"e-invoices/{file_name}", document.legal_xml)
 
 
 @register_composer(_EMAIL_KIND)

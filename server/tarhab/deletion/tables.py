@@ -6,6 +6,8 @@ from tarhab.core.database import db
 
 # Written to the export, one CSV file each.
 EXPORTED_TABLES = (
+    "activity_notes",
+    "check_in_scans",
     "contacts",
     "events",
     "expenses",
@@ -24,22 +26,27 @@ EXPORTED_TABLES = (
     "ticket_types",
 )
 
-# Credentials and bookkeeping, which the export leaves out.
+# Get no CSV file: credentials, bookkeeping, and what the export holds as image and XML files.
 INTERNAL_TABLES = (
+    "einvoice_credentials",
+    "einvoice_documents",
+    "einvoice_onboardings",
+    "einvoice_responses",
     "invitations",
     "media",
     "number_counters",
     "outgoing_emails",
+    "scanners",
     "stored_responses",
     "whatsapp_accounts",
     "workspace_exports",
 )
 
 # Outlive the purge until the legal retention ends.
-RETAINED_TABLES = ("invoices",)
+RETAINED_TABLES = ("invoices", "einvoice_documents", "einvoice_responses")
 
 # Outlive the purge while an e-invoice still waits to be submitted.
-SUBMISSION_TABLES = ()
+SUBMISSION_TABLES = ("einvoice_credentials",)
 
 
 def list_workspace_tables() -> list[Table]:

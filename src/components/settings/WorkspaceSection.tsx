@@ -50,6 +50,22 @@ export default function WorkspaceSection() {
             onPress={() => navigation.navigate('Members')}
           />
         )}
+        {canManageWorkspace && workspace.country === 'SA' && (
+          <ListRow
+            icon="shield-check-outline"
+            title={t('einvoicing.title')}
+            subtitle={t(`settings.einvoicing.${workspace.einvoiceStatus}`)}
+            onPress={() => navigation.navigate('EInvoicing')}
+          />
+        )}
+        {canManageWorkspace && (
+          <ListRow
+            icon="whatsapp"
+            title={t('settings.whatsapp.title')}
+            subtitle={t('settings.whatsapp.summary')}
+            onPress={() => navigation.navigate('WhatsAppSettings')}
+          />
+        )}
       </RowGroup>
     </>
   );

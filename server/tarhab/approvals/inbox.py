@@ -13,7 +13,7 @@ from sqlalchemy.orm import Bundle
 from tarhab.approvals.rules import can_approve
 from tarhab.core.database import db
 from tarhab.core.pagination import Page, fetch_page
-from tarhab.core.records import Values
+from tarhab.core.records import Values, get_record
 from tarhab.events.models import Event
 from tarhab.expenses.models import Expense, ExpenseStatus
 from tarhab.quotations.models import Quotation, QuotationStatus
@@ -42,7 +42,7 @@ class PendingItem:
 
 @dataclass(frozen=True)
 class ApprovalPage(Page[PendingItem]):
-    # The number of items, on all pages, that the caller can decide.
+    # The number of items, on all pages and in all events, that the caller can decide.
     actionable_count: int
 
 
@@ -58,6 +58,8 @@ def list_pending_items(query: Values, member: Member) -> ApprovalPage:
         .join(Event, Event.id == pending.c.event_id)
         .join(Member, Member.id == pending.c.author_id)
     )
+    if "event_id" in query:
+        statement = statement.where(Event.id == get_record(Event, query["event_id"]).id)
     page = fetch_page(statement, [pending.c.submitted_at, pending.c.id], query)
     items = [_build_item(row, member) for row in page.items]
     return ApprovalPage(items, page.next_cursor, _count_actionable_items(member))
@@ -95,7 +97,7 @@ def _select_columns(
     title: Any,
     amount: Any,
     author_ids: list[Any],
-) -> Select[Any]:
+) -> Select[*tuple[Any, ...]]:
     """The first of `author_ids` is the member whom the inbox names."""
     return select(
         model.id,

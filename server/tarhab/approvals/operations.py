@@ -1,4 +1,6 @@
-from sqlalchemy import select
+from typing import Any
+
+from sqlalchemy import Select, select
 
 from tarhab.approvals.inbox import select_pending_items
 from tarhab.approvals.rules import has_eligible_approver, waive_approval_if_no_approver
@@ -8,7 +10,9 @@ from tarhab.quotations.models import Quotation, QuotationStatus
 from tarhab.tasks.models import Task, TaskStatus
 from tarhab.tasks.operations import complete_task
 
-_PENDING_STATUSES = (
+_Item = Quotation | Expense | Task
+
+_PENDING_STATUSES: tuple[tuple[type[_Item], str], ...] = (
     (Quotation, QuotationStatus.PENDING_APPROVAL),
     (Expense, ExpenseStatus.PENDING_APPROVAL),
     (Task, TaskStatus.AWAITING_APPROVAL),
@@ -24,7 +28,7 @@ def release_items_without_approver() -> None:
     if all(has_eligible_approver(author_ids) for author_ids in author_groups.all()):
         return
     for model, pending_status in _PENDING_STATUSES:
-        statement = (
+        statement: Select[Any] = (
             select(model)
             .where(model.status == pending_status)
             .with_for_update(key_share=True, skip_locked=True, of=model)
@@ -34,7 +38,7 @@ def release_items_without_approver() -> None:
             _release_item(item)
 
 
-def _release_item(item: Quotation | Expense | Task) -> None:
+def _release_item(item: _Item) -> None:
     if not waive_approval_if_no_approver(item, item.author_ids):
         return
     match item:

@@ -2,7 +2,11 @@ from marshmallow import fields
 
 from tarhab.approvals.inbox import ApprovalKind
 from tarhab.core.fields import Choice, Money
-from tarhab.core.schemas import OutputSchema, PageSchema
+from tarhab.core.schemas import OutputSchema, PageQuerySchema, PageSchema
+
+
+class ApprovalQuerySchema(PageQuerySchema):
+    event_id = fields.UUID()
 
 
 class ApprovalSchema(OutputSchema):

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from babel.dates import get_timezone_location
-from sqlalchemy import Row, ScalarSelect, exists, func, select
+from sqlalchemy import RowMapping, ScalarSelect, exists, func, select
 
 from tarhab.approvals.inbox import select_pending_items
 from tarhab.core.database import db
@@ -56,7 +56,7 @@ def _select_latest_quotation(event_id: UUID, *filters: Any) -> ScalarSelect[UUID
     return statement.order_by(Quotation.created_at.desc()).limit(1).scalar_subquery()
 
 
-def _find_receivables(event_id: UUID) -> Row[Any] | None:
+def _find_receivables(event_id: UUID) -> RowMapping | None:
     """Return the unpaid invoice that is due first, with the count and sum of all unpaid ones."""
     balance = build_balance()
     statement = (
@@ -71,4 +71,4 @@ def _find_receivables(event_id: UUID) -> Row[Any] | None:
         .order_by(Invoice.due_date, Invoice.number)
         .limit(1)
     )
-    return db.session.execute(statement).first()
+    return db.session.execute(statement).mappings().first()

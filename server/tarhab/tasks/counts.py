@@ -26,4 +26,4 @@ def count_tasks(event_id: UUID) -> TaskCounts:
         Task.event_id == event_id, Task.status != TaskStatus.DONE
     )
     open_count, overdue_count, titles = db.session.execute(statement).one()
-    return TaskCounts(open_count, overdue_count, (titles or [])[:_MAX_TITLE_COUNT])
+    return TaskCounts(open_count, overdue_count, list(titles or [])[:_MAX_TITLE_COUNT])

@@ -8,9 +8,9 @@ import { isolateLtr, joinDetails } from '../../utils/bidi';
 import { toIsoDate } from '../../utils/dates';
 import { ListRow, RowGroup, SectionHeader } from '../ui';
 
-type Props = { overview: EventOverview };
+type Props = { eventId: string; overview: EventOverview };
 
-export default function AttentionSection({ overview }: Props) {
+export default function AttentionSection({ eventId, overview }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatShortDate } = useFormatters();
@@ -71,7 +71,7 @@ export default function AttentionSection({ overview }: Props) {
             icon="shield-check-outline"
             tone="info"
             title={t('events.attention.approvals', { count: pendingApprovalCount })}
-            onPress={() => navigation.navigate('Approvals')}
+            onPress={() => navigation.navigate('Approvals', { eventId })}
           />
         )}
       </RowGroup>

@@ -23,7 +23,7 @@ export default function EventOverviewScreen() {
       {overview && (
         <>
           <OverviewFigures event={event} overview={overview} />
-          <AttentionSection overview={overview} />
+          <AttentionSection eventId={event.id} overview={overview} />
           {overview.management && (
             <NextStepsSection event={event} management={overview.management} />
           )}

@@ -9,7 +9,7 @@ export default function TaskNote({ icon, text, color = 'textSecondary' }: Props)
   return (
     <Row gap="xs">
       <Icon name={icon} size={16} color={color} />
-      <AppText variant="label" color={color} numberOfLines={2} style={styles.text}>
+      <AppText variant="label" color={color} style={styles.text}>
         {text}
       </AppText>
     </Row>

@@ -113,7 +113,9 @@ for (const locale of ['ar-SA', 'en-SA']) {
 test('the calendar marks every day of a three-day event', async ({ owner, openPhone }) => {
   const riyadhNow = new Date(Date.now() + 3 * 60 * 60 * 1000);
   const getNoonNextMonth = (day: number) =>
-    new Date(Date.UTC(riyadhNow.getUTCFullYear(), riyadhNow.getUTCMonth() + 1, day, 9)).toISOString();
+    new Date(
+      Date.UTC(riyadhNow.getUTCFullYear(), riyadhNow.getUTCMonth() + 1, day, 9),
+    ).toISOString();
   await createEvent(owner, { startAt: getNoonNextMonth(14), endAt: getNoonNextMonth(16) });
   const { page } = await openPhone(owner);
 

@@ -15,10 +15,10 @@ from tests.tasks.factories import create_submitted_task
 
 def submit_items(author):
     """Submit a quotation, an expense and a task of `author`, and return their paths."""
-    event_id = create_event(author)["id"]
-    quotation = apply_actions(author, create_quotation(author, eventId=event_id), "submit")
-    expense = create_expense(author, event_id, amount="500")
-    task = create_submitted_task(author, event_id, author)
+    event = create_event(author)
+    quotation = apply_actions(author, create_quotation(author, eventId=event["id"]), "submit")
+    expense = create_expense(author, event, amount="500")
+    task = create_submitted_task(author, event["id"], author)
     return [f"/quotations/{quotation['id']}", f"/expenses/{expense['id']}", f"/tasks/{task['id']}"]
 
 

@@ -14,7 +14,7 @@ export default function ApprovalList({ eventId }: Props) {
 
   function openItem({ kind, id }: Approval) {
     if (kind === 'quotation') navigation.navigate('QuotationDetail', { quotationId: id });
-    if (kind === 'expense') navigation.navigate('ExpenseForm', { expenseId: id });
+    if (kind === 'expense') navigation.navigate('ExpenseDetail', { expenseId: id });
     if (kind === 'task') navigation.navigate('TaskDetail', { taskId: id });
   }
 

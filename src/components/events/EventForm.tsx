@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRegions } from '../../api/accounts';
 import { useVenues } from '../../api/events';
 import { getRegionOptions } from '../auth/regionOptions';
+import ContactSelectField from '../contacts/ContactSelectField';
 import {
   FormDateTimeField,
   FormNumberField,
@@ -94,6 +95,13 @@ export default function EventForm({ title, submitLabel, defaultValues, onSubmit 
         name="capacity"
         label={t('events.form.capacity')}
         hint={t('events.form.capacity_hint')}
+      />
+      <ContactSelectField
+        optional
+        control={control}
+        name="clientId"
+        kind="client"
+        label={t('events.form.client')}
       />
     </FormScreen>
   );

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Task } from '../../api/tasks';
 import { spacing } from '../../theme';
 import { isolateText } from '../../utils/bidi';
+import SyncLabel from '../sync/SyncLabel';
 import { AppText, Avatar, Card, Row } from '../ui';
 import TaskApprovalNote from './TaskApprovalNote';
 import TaskDueDate from './TaskDueDate';
@@ -18,7 +18,6 @@ type Props = {
 };
 
 export default function TaskCard({ task, variant = 'board' }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { displayName } = task.assignee;
 
@@ -39,7 +38,12 @@ export default function TaskCard({ task, variant = 'board' }: Props) {
         ) : (
           <Row style={styles.assignee}>
             <Avatar name={displayName} size={24} tone="primary" />
-            <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.assignee}>
+            <AppText
+              variant="small"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.assignee}
+            >
               {displayName}
             </AppText>
           </Row>
@@ -47,7 +51,7 @@ export default function TaskCard({ task, variant = 'board' }: Props) {
         <TaskDueDate task={task} />
       </Row>
       <TaskApprovalNote task={task} />
-      {task.isQueued && <TaskNote icon="cloud-upload-outline" text={t('sync.waiting')} />}
+      <SyncLabel state={task.syncState} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteTask, type Task } from '../../api/tasks';
 import { isolateText } from '../../utils/bidi';
+import { useSaveToast } from '../sync/useSaveToast';
 import { IconButton, useConfirm, useToast } from '../ui';
 
 type Props = { task: Task };
@@ -12,7 +13,8 @@ export default function TaskHeaderActions({ task }: Props) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const deleteTask = useDeleteTask();
+  const deleteTask = useDeleteTask(task);
+  const showSaveToast = useSaveToast();
 
   async function confirmDelete() {
     const isConfirmed = await confirm({
@@ -22,10 +24,10 @@ export default function TaskHeaderActions({ task }: Props) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    deleteTask.mutate(task, {
-      onSuccess: () => {
+    deleteTask.mutate(undefined, {
+      onSuccess: (outcome) => {
         navigation.goBack();
-        showToast(t('tasks.deleted'));
+        showSaveToast(outcome, t('tasks.deleted'));
       },
       onError: (error) => showToast(error.message, 'danger'),
     });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateTask, type Task } from '../../api/tasks';
+import { useMoveTask, type Task } from '../../api/tasks';
 import { Button, Footer, useToast } from '../ui';
 import { getFinishColumn, getTaskColumn, type TaskColumn } from './taskColumns';
 
@@ -10,16 +10,13 @@ type Props = { task: Task };
 export default function TaskMoveActions({ task }: Props) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const updateTask = useUpdateTask();
+  const moveMutation = useMoveTask(task);
   const column = getTaskColumn(task);
   const finishColumn = getFinishColumn(task);
   const secondaryColumn = column === 'in_progress' ? 'todo' : 'in_progress';
 
   function moveTask(status: TaskColumn) {
-    updateTask.mutate(
-      { task, changes: { status } },
-      { onError: (error) => showToast(error.message, 'danger') },
-    );
+    moveMutation.mutate(status, { onError: (error) => showToast(error.message, 'danger') });
   }
 
   return (
@@ -27,13 +24,13 @@ export default function TaskMoveActions({ task }: Props) {
       <Button
         variant="secondary"
         label={t(`tasks.move_from.${column}`)}
-        disabled={updateTask.isPending}
+        disabled={moveMutation.isPending}
         onPress={() => moveTask(secondaryColumn)}
       />
       {(column === 'todo' || column === 'in_progress') && (
         <Button
           label={t(`tasks.finish.${finishColumn}`)}
-          disabled={updateTask.isPending}
+          disabled={moveMutation.isPending}
           onPress={() => moveTask(finishColumn)}
         />
       )}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '../../api/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
+import SyncLabel from '../sync/SyncLabel';
 import { AppText, Avatar, Card, ListRow, Row, RowGroup } from '../ui';
 import TaskApprovalNote from './TaskApprovalNote';
 import { isTaskOverdue } from './taskColumns';
-import TaskNote from './TaskNote';
 import TaskStatusBadge from './TaskStatusBadge';
 
 type Props = { task: Task };
@@ -28,7 +28,7 @@ export default function TaskSummary({ task }: Props) {
           {task.title}
         </AppText>
         <TaskApprovalNote task={task} />
-        {task.isQueued && <TaskNote icon="cloud-upload-outline" text={t('sync.waiting')} />}
+        <SyncLabel state={task.syncState} />
       </Card>
       <RowGroup>
         <ListRow

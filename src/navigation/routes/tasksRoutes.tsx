@@ -5,7 +5,7 @@ import { RootStack } from '../RootStack';
 
 export type TasksParamList = {
   TaskDetail: { taskId: string };
-  TaskForm: { taskId?: string; eventId?: string };
+  TaskForm: { taskId?: string; eventId?: string; mutationId?: string };
   Approvals: { eventId: string };
 };
 

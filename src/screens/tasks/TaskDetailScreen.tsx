@@ -27,7 +27,7 @@ export default function TaskDetailScreen({ route }: RootScreenProps<'TaskDetail'
       {(task) => {
         const isOwnTask = task.assigneeId === member.id;
         const canMove = isOwnTask || canManageEvents;
-        const isDecidable = canApprove && task.status === 'awaiting_approval' && !task.isQueued;
+        const isDecidable = canApprove && task.status === 'awaiting_approval' && !task.syncState;
         const actions = canManageEvents && <TaskHeaderActions task={task} />;
         return (
           <Screen

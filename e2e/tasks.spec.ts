@@ -15,8 +15,8 @@ async function createTask(owner: Account, fields: Partial<Schemas['TaskCreate']>
 /** A staff member, and a task of theirs that requires approval. */
 async function createStaffTask(owner: Account) {
   const staff = await createMember(owner, 'staff');
-  const { member } = await staff.get<Schemas['Me']>('/me');
-  const task = await createTask(owner, { assigneeId: member?.id, requiresApproval: true });
+  const { member } = await staff.get<{ member: Schemas['Member'] }>('/me');
+  const task = await createTask(owner, { assigneeId: member.id, requiresApproval: true });
   return { staff, task };
 }
 

@@ -24,13 +24,14 @@ export default function TaskHeaderActions({ task }: Props) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    deleteTask.mutate(undefined, {
-      onSuccess: (outcome) => {
+    // The overlay can unmount this component first, which would drop the callbacks of `mutate`.
+    await deleteTask.mutateAsync().then(
+      (outcome) => {
         navigation.goBack();
         showSaveToast(outcome, t('tasks.deleted'));
       },
-      onError: (error) => showToast(error.message, 'danger'),
-    });
+      (error: Error) => showToast(error.message, 'danger'),
+    );
   }
 
   return (

@@ -65,10 +65,12 @@ test('swiping the board shows the next column', async ({ owner, openPhone }) => 
   await createTask(owner);
   const { page } = await openPhone(owner);
   await openBoard(page);
-  await getTaskCard(page).hover();
+  await expect(getTaskCard(page)).toBeVisible();
 
+  // Below the cards, because a browser also turns a mouse drag on a card into a click.
+  await page.mouse.move(280, 500);
   await page.mouse.down();
-  await page.mouse.move(20, 290, { steps: 20 });
+  await page.mouse.move(20, 500, { steps: 20 });
   await page.mouse.up();
 
   await expect(page.getByRole('radio', { name: /^In progress/ })).toBeChecked();

@@ -6,12 +6,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useCurrentMember, useWorkspace } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/bidi';
+import { getCategoryIcon } from '../expenses/expenseCategories';
 import { Card, ListRow, type IconName } from '../ui';
 import ApprovalActions from './ApprovalActions';
 
-const KIND_ICONS: Record<Approval['kind'], IconName> = {
+const KIND_ICONS: Record<'quotation' | 'task', IconName> = {
   quotation: 'file-document-edit-outline',
-  expense: 'receipt-text-outline',
   task: 'checkbox-marked-circle-outline',
 };
 
@@ -28,7 +28,7 @@ export default function ApprovalCard({ approval, onOpen }: Props) {
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={KIND_ICONS[kind]}
+        icon={kind === 'expense' ? getCategoryIcon(title) : KIND_ICONS[kind]}
         title={title}
         subtitle={joinDetails([t(`approvals.kind.${kind}`), author, approval.eventName])}
         value={amount === null ? undefined : formatMoney(amount, currency)}

@@ -9,13 +9,19 @@ import type { Services } from '../../services/Services';
 import { ServicesProvider } from '../../services/ServicesContext';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { ThemeProvider } from '../../theme';
+import RefusedChangesBanner from '../sync/RefusedChangesBanner';
 import { OverlayProvider, ScreenBannerContext } from '../ui';
 import ErrorBoundary from './ErrorBoundary';
 import OfflineBanner from './OfflineBanner';
 
 type Props = { services: Services; children: ReactNode };
 
-const offlineBanner = <OfflineBanner />;
+const screenBanners = (
+  <>
+    <OfflineBanner />
+    <RefusedChangesBanner />
+  </>
+);
 
 /** The providers that last for the whole run, whoever is signed in. */
 export default function AppProviders({ services, children }: Props) {
@@ -32,7 +38,7 @@ export default function AppProviders({ services, children }: Props) {
               <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
               <ErrorBoundary onError={services.crashReporter.recordError}>
                 <OverlayProvider>
-                  <ScreenBannerContext value={offlineBanner}>{children}</ScreenBannerContext>
+                  <ScreenBannerContext value={screenBanners}>{children}</ScreenBannerContext>
                 </OverlayProvider>
               </ErrorBoundary>
             </ThemeProvider>

@@ -104,9 +104,10 @@ def _read_cleared_copy(response: ZatcaResponse) -> tuple[bytes, str] | None:
         return None
     try:
         xml = b64decode(response.body.get("clearedInvoice") or "")
-        return xml, read_text(parse_xml(xml), QR_CONTENT_PATH).strip()
+        qr_base64 = read_text(parse_xml(xml), QR_CONTENT_PATH).strip()
     except (ValueError, etree.XMLSyntaxError):
         return None
+    return (xml, qr_base64) if qr_base64 else None
 
 
 def _list_rejection_errors(response: ZatcaResponse) -> list[str]:

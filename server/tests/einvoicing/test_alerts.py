@@ -38,7 +38,7 @@ def test_invoices_unreported_for_12_hours_send_the_owner_one_email(seller, manag
     run_alert_jobs(hours=12)
     [mail] = run_alert_jobs(hours=1)
 
-    assert mail.to == seller.get("/me")["user"]["email"]
+    assert mail.to == seller.get("/me")["email"]
     assert "INV-00001, INV-00002" in mail.text
 
 

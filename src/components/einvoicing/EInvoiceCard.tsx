@@ -35,9 +35,9 @@ export default function EInvoiceCard({ invoice }: Props) {
         title={t('einvoicing.card.warnings')}
         messages={einvoice.warnings}
       />
-      {einvoice.submissionStatus === 'pending' && (
+      {einvoice.submissionStatus === 'pending' && invoice.isShareable && (
         <AppText variant="small" color="textSecondary">
-          {invoice.isShareable ? t('einvoicing.card.deadline') : t('einvoicing.card.not_shareable')}
+          {t('einvoicing.card.deadline')}
         </AppText>
       )}
       <EInvoiceActions invoice={invoice} einvoice={einvoice} />

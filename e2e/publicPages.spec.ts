@@ -56,7 +56,8 @@ test('long names do not widen the pages at 320 pixels', async ({ owner, page }) 
   const longName = 'W'.repeat(80);
   const event = await createEvent(owner, { name: longName, venue: longName });
   await updateDefaultTicketType(owner, event.id, { name: longName, price: '125000' });
-  const getPageWidth = () => page.evaluate(() => document.documentElement.scrollWidth);
+  const getPageWidth = () =>
+    page.evaluate(() => Math.max(document.documentElement.scrollWidth, document.body.scrollWidth));
   await page.setViewportSize({ width: 320, height: 640 });
 
   await page.goto(await publishMicrosite(owner, event.id));

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { createOwner, expect, test, type Account, type Schemas } from './support';
+import { createEmail, createOwner, expect, test, type Account, type Schemas } from './support';
 import { createEvent } from './support/events';
-import { createSlug, listTicketTypes, publishMicrosite } from './support/registration';
+import {
+  createSlug,
+  listTicketTypes,
+  publishMicrosite,
+  submitRegistration,
+  updateDefaultTicketType,
+} from './support/registration';
 
 async function openEventTab(page: Page, tab: string) {
   await page.getByRole('button', { name: /Riyadh Fintech Summit/ }).click();
@@ -161,4 +167,27 @@ test('a published address is shared, and stops working after Unpublish', async (
 
   await expect(page.getByText('Not published')).toBeVisible();
   expect((await request.get(url)).status()).toBe(404);
+});
+
+test('a paid ticket goes from registration to a paid invoice', async ({
+  owner,
+  openPhone,
+  page,
+}) => {
+  await owner.patch('/workspace', { legalName: 'Test Co', vatNumber: '310122393500003' });
+  const event = await createEvent(owner);
+  await updateDefaultTicketType(owner, event.id, { price: '400' });
+  await page.goto(await publishMicrosite(owner, event.id));
+  await submitRegistration(page, 'Layla Nasser', createEmail());
+  await expect(page.getByText(/Payment due: SAR.460\.00/)).toBeVisible();
+  const { page: app } = await openPhone(owner);
+  await openEventTab(app, 'Guests');
+
+  await app.getByRole('button', { name: /Layla Nasser/ }).click();
+  await app.getByRole('button', { name: 'Record payment' }).click();
+  await app.getByRole('button', { name: 'Record and issue invoice' }).click();
+
+  await expect(app.getByRole('button', { name: /INV-00001/ })).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Payment received')).toBeVisible();
 });

@@ -50,15 +50,16 @@ test('public event page', async ({ page, capture, language }) => {
   await capture(page, 'public-desktop', FULL_PAGE);
 });
 
-test('ticket page and email', async ({ page, capture, language }) => {
+test('paid ticket', async ({ page, openPhone, capture, language, t }) => {
   const owner = await createOwner({ name: 'Sadu Events' });
   await owner.patch('/workspace', { paymentInstructions: 'IBAN SA00 0000 0000 0000 0000 0000' });
   const event = await createEvent(owner, { name: 'Najm Partners Dinner' });
   await updateDefaultTicketType(owner, event.id, { price: '400' });
+  const guestName = language === 'ar' ? 'ليلى ناصر' : 'Layla Nasser';
   const email = createEmail();
   await page.goto(`${await publishMicrosite(owner, event.id)}?lang=${language}`);
 
-  await submitRegistration(page, language === 'ar' ? 'ليلى ناصر' : 'Layla Nasser', email);
+  await submitRegistration(page, guestName, email);
   await page.waitForURL(/\/t\//);
   await capture(page, 'public-ticket', FULL_PAGE);
 
@@ -68,4 +69,11 @@ test('ticket page and email', async ({ page, capture, language }) => {
   const mail = await server.waitForMail(email);
   await page.goto(`${STUBS_URL}/mail/${mail.id}`);
   await capture(page, 'public-ticket-email', FULL_PAGE);
+
+  const { page: app } = await openPhone(owner);
+  await app.getByRole('button', { name: /Najm Partners Dinner/ }).click();
+  await app.getByRole('tab', { name: t('app.event_tabs.guests') }).click();
+  await app.getByRole('button', { name: guestName }).click();
+  await app.getByRole('button', { name: t('registration.payment.record') }).click();
+  await capture(app, 'registration-ticket-payment');
 });

@@ -21,7 +21,6 @@ from tarhab.invoices.payments import record_payment
 from tarhab.registration.models import TicketType
 from tarhab.registration.ticket_types import calculate_ticket_price
 from tarhab.tickets.models import TicketInvoice
-from tarhab.tickets.payment_due import update_payment_due
 from tarhab.workspaces.models import get_active_workspace
 
 
@@ -56,7 +55,6 @@ def record_ticket_payment(guest_id: UUID, values: Values) -> TicketPayment:
     if invoice is None or invoice.status == InvoiceStatus.VOID:
         invoice = _issue_ticket_invoice(event, guest, buyer)
     record_payment(invoice.id, {**values, "amount": invoice.balance})
-    update_payment_due(invoice)
     return get_ticket_payment(guest.id)
 
 

@@ -7,10 +7,10 @@ import { useRecordTicketPayment } from '../../api/registration';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useWorkspace } from '../../hooks/useSession';
 import ContactSelectField from '../contacts/ContactSelectField';
-import { FormSegmentedField, FormSheet, FormTextField, optionalText } from '../form';
+import { useLegalDetailsPrompt } from '../documents/useLegalDetailsPrompt';
+import { FormSheet, FormTextField, optionalText } from '../form';
+import FormPaymentMethodField, { PAYMENT_METHODS } from '../invoices/FormPaymentMethodField';
 import { LabelValueRow, useToast } from '../ui';
-
-const PAYMENT_METHODS = ['transfer', 'cash', 'card', 'other'] as const;
 
 const schema = z.object({
   method: z.enum(PAYMENT_METHODS),
@@ -32,13 +32,14 @@ export default function TicketPaymentSheet({ guestId, amountDue, hasInvoice, onC
   const { currency } = useWorkspace();
   const showToast = useToast();
   const recordPayment = useRecordTicketPayment(guestId);
+  const { issueWithLegalDetails, legalDetailsSheet } = useLegalDetailsPrompt();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { method: 'transfer' as const, clientId: '', note: '' },
   });
 
   async function handleSubmit(values: z.output<typeof schema>) {
-    await recordPayment.mutateAsync(values);
+    await issueWithLegalDetails(() => recordPayment.mutateAsync(values));
     showToast(t('registration.payment.recorded'));
     onClose();
   }
@@ -57,15 +58,7 @@ export default function TicketPaymentSheet({ guestId, amountDue, hasInvoice, onC
         value={formatMoney(amountDue, currency)}
         emphasized
       />
-      <FormSegmentedField
-        control={form.control}
-        name="method"
-        label={t('registration.payment.method')}
-        options={PAYMENT_METHODS.map((value) => ({
-          value,
-          label: t(`registration.payment.methods.${value}`),
-        }))}
-      />
+      <FormPaymentMethodField control={form.control} name="method" />
       {!hasInvoice && (
         <ContactSelectField
           control={form.control}
@@ -79,9 +72,11 @@ export default function TicketPaymentSheet({ guestId, amountDue, hasInvoice, onC
       <FormTextField
         control={form.control}
         name="note"
-        label={t('registration.payment.note')}
+        label={t('invoices.payment.note')}
+        placeholder={t('invoices.payment.note_placeholder')}
         optional
       />
+      {legalDetailsSheet}
     </FormSheet>
   );
 }

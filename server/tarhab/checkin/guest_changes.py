@@ -1,7 +1,7 @@
 """The feed from which phones build their guest cache.
 
 Rows are formatted by PostgreSQL and returned as JSON-ready dictionaries, because marshmallow
-would take longer than the query. `CachedGuestSchema` documents their shape.
+would take longer than the query. `SyncedGuestSchema` documents their shape.
 """
 
 from collections.abc import Iterable
@@ -20,7 +20,7 @@ from tarhab.events.models import Event
 from tarhab.guests.models import Guest
 from tarhab.workspaces.models import Member
 
-PAGE_SIZE = 2000
+PAGE_SIZE = 1000
 _MAX_ID = UUID(int=2**128 - 1)
 _INITIAL_EPOCH = UUID(int=0)
 _ISO_8601_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
@@ -45,7 +45,6 @@ _GUEST_COLUMNS: dict[str, Any] = {
     "company": Guest.company,
     "email": Guest.email,
     "phone": Guest.phone,
-    "searchText": Guest.search_text,
     "ticketTypeId": cast(Guest.ticket_type_id, Text),
     "status": cast(Guest.status, Text),
     "paymentDue": Guest.payment_due,

@@ -73,14 +73,13 @@ class GuestChangesQuerySchema(InputSchema):
     cursor = Text(allow_none=True)
 
 
-class CachedGuestSchema(OutputSchema):
+class SyncedGuestSchema(OutputSchema):
     id = fields.UUID()
     qr_token = fields.String()
     name = fields.String()
     company = fields.String(allow_none=True)
     email = fields.String(allow_none=True)
     phone = fields.String(allow_none=True)
-    search_text = fields.String()
     ticket_type_id = fields.UUID()
     status = Choice(GuestStatus)
     payment_due = fields.Boolean()
@@ -93,7 +92,7 @@ class CachedGuestSchema(OutputSchema):
 
 
 class GuestChangesSchema(OutputSchema):
-    items = fields.List(fields.Nested(CachedGuestSchema))
+    items = fields.List(fields.Nested(SyncedGuestSchema))
     next_cursor = fields.String()
     has_more = fields.Boolean()
     is_reset = fields.Boolean(metadata={"description": "This page starts a full download."})
@@ -101,7 +100,7 @@ class GuestChangesSchema(OutputSchema):
 
 
 class TicketLookupResultSchema(OutputSchema):
-    guest = fields.Nested(CachedGuestSchema, allow_none=True)
+    guest = fields.Nested(SyncedGuestSchema, allow_none=True)
     other_event_name = fields.String(allow_none=True)
 
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Event } from '../../api/events';
 import { useGuestCache } from '../../offline/checkin/useGuestCache';
 import { ThemeProvider } from '../../theme';
-import { useBadgeLayouts } from '../badges/useBadgeLayouts';
+import { useTicketTypeName } from '../guests/useTicketTypeName';
 import { Sheet } from '../ui';
 import CameraScanner from './CameraScanner';
 import DeviceNameSheet from './DeviceNameSheet';
@@ -27,8 +27,8 @@ export default function Scanner({ event }: Props) {
   const [openSheet, setOpenSheet] = useState<'search' | 'deviceName' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  // Loads the ticket type names and badge details now, because a result may first be shown offline.
-  useBadgeLayouts(event.id);
+  // Loads the ticket type names now, because a result may first be shown offline.
+  useTicketTypeName(event.id);
   useScannerHeartbeat(event.id, cache.status === 'ready' && !cache.error);
 
   const resultCard = session.result && (

@@ -1,6 +1,7 @@
 import { GuestFiles, type GuestFileStorage } from './GuestFiles';
 import { GuestIndex } from './GuestIndex';
 import { applyScan } from './scanRules';
+import { toCachedGuest } from './toCachedGuest';
 import type {
   CachedGuest,
   GuestChanges,
@@ -8,6 +9,7 @@ import type {
   GuestFilter,
   GuestListStatus,
   QueuedScan,
+  SyncedGuest,
 } from './types';
 
 /** A sync that finds no change saves its time at most this often. */
@@ -83,10 +85,8 @@ export class GuestCache {
   }
 
   /** Adds a guest that a lookup found, unless a sync has delivered the guest meanwhile. */
-  addLateGuest(guest: CachedGuest): void {
-    if (this.files.getGuest(guest.id)) return;
-    this.files.putGuest(guest);
-    this.indexGuest(guest);
+  addLateGuest(guest: SyncedGuest): void {
+    if (!this.files.getGuest(guest.id)) this.putGuest(guest);
   }
 
   /** Changes memory only; `save` writes the result. */
@@ -101,8 +101,7 @@ export class GuestCache {
       if (guest.erased) {
         this.files.deleteGuest(guest.id);
       } else {
-        this.files.putGuest(guest);
-        this.indexGuest(guest);
+        this.putGuest(guest);
       }
     }
     this.index.deleteGuests(obsoleteTokens);
@@ -132,6 +131,12 @@ export class GuestCache {
     if (isCurrent && !this.files.hasUnsavedGuests) return;
     await this.files.save();
     this.savedProgress = progress;
+  }
+
+  private putGuest(syncedGuest: SyncedGuest): void {
+    const guest = toCachedGuest(syncedGuest);
+    this.files.putGuest(guest);
+    this.indexGuest(guest);
   }
 
   private deleteStaleGuests(): void {

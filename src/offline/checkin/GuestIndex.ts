@@ -1,4 +1,5 @@
-import { createSearchMatcher } from '../../utils/search';
+import { normalizeSearchText } from '../../utils/search';
+import { TextFinder } from './TextFinder';
 import type { CachedGuest, GuestCounts, GuestFilter, GuestState } from './types';
 
 interface Entry {
@@ -17,13 +18,28 @@ function compareByName({ guest: first }: Entry, { guest: second }: Entry): numbe
   return first.searchText < second.searchText ? -1 : 1;
 }
 
+function mergeByName(entries: Entry[], otherEntries: Entry[]): Entry[] {
+  const merged: Entry[] = [];
+  let otherIndex = 0;
+  for (const entry of entries) {
+    let other = otherEntries[otherIndex];
+    while (other && compareByName(other, entry) < 0) {
+      merged.push(other);
+      other = otherEntries[++otherIndex];
+    }
+    merged.push(entry);
+  }
+  return merged.concat(otherEntries.slice(otherIndex));
+}
+
 /** Guests in memory: by token for scanning, by name for lists, and counted by state. */
 export class GuestIndex {
   private readonly entries = new Map<string, Entry>();
   private readonly stateCounts = { checkedIn: 0, notYet: 0, cancelled: 0 };
-  /** Sorted when a list is first needed, because scanning does not need it. */
-  private orderedEntries: Entry[] = [];
-  private isSorted = true;
+  private sortedEntries: Entry[] = [];
+  /** These are sorted when a list is next needed, because scanning does not need one. */
+  private newEntries: Entry[] = [];
+  private finder: TextFinder | null = null;
   private lastListing: { filter: GuestFilter; search: string; guests: CachedGuest[] } | null = null;
 
   findGuest(qrToken: string): CachedGuest | undefined {
@@ -37,16 +53,15 @@ export class GuestIndex {
   putGuest(guest: CachedGuest): void {
     const state = getGuestState(guest);
     const entry = this.entries.get(guest.qrToken);
-    if (entry) {
+    if (entry?.guest.searchText === guest.searchText) {
       this.stateCounts[entry.state] -= 1;
-      this.isSorted &&= entry.guest.searchText === guest.searchText;
       entry.guest = guest;
       entry.state = state;
     } else {
+      if (entry) this.deleteGuests([guest.qrToken]);
       const newEntry = { guest, state };
       this.entries.set(guest.qrToken, newEntry);
-      this.orderedEntries.push(newEntry);
-      this.isSorted = false;
+      this.newEntries.push(newEntry);
     }
     this.stateCounts[state] += 1;
     this.lastListing = null;
@@ -59,7 +74,9 @@ export class GuestIndex {
       this.entries.delete(guest.qrToken);
       this.stateCounts[state] -= 1;
     }
-    this.orderedEntries = this.orderedEntries.filter((entry) => !deletedEntries.has(entry));
+    this.sortedEntries = this.sortedEntries.filter((entry) => !deletedEntries.has(entry));
+    this.newEntries = this.newEntries.filter((entry) => !deletedEntries.has(entry));
+    this.finder = null;
     this.lastListing = null;
   }
 
@@ -68,18 +85,32 @@ export class GuestIndex {
     if (this.lastListing?.filter === filter && this.lastListing.search === search) {
       return this.lastListing.guests;
     }
-    if (!this.isSorted) {
-      this.orderedEntries.sort(compareByName);
-      this.isSorted = true;
+    if (this.newEntries.length > 0) {
+      this.sortedEntries = mergeByName(this.sortedEntries, this.newEntries.sort(compareByName));
+      this.newEntries = [];
+      this.finder = null;
     }
-    const matchesSearch = createSearchMatcher(search);
-    const guests: CachedGuest[] = [];
-    this.orderedEntries.forEach(({ guest, state }) => {
-      if ((filter === 'all' || filter === state) && matchesSearch(guest.searchText)) {
-        guests.push(guest);
-      }
-    });
-    this.lastListing = { filter, search, guests };
-    return guests;
+    const matches = this.searchEntries(search);
+    const entries = filter === 'all' ? matches : matches.filter(({ state }) => state === filter);
+    this.lastListing = { filter, search, guests: entries.map((entry) => entry.guest) };
+    return this.lastListing.guests;
+  }
+
+  /** The entries that contain every word of `search`. */
+  private searchEntries(search: string): Entry[] {
+    const { sortedEntries } = this;
+    const [longestWord, ...otherWords] = normalizeSearchText(search)
+      .split(' ')
+      .sort((first, second) => second.length - first.length);
+    if (!longestWord) return sortedEntries;
+
+    this.finder ??= new TextFinder(sortedEntries.map((entry) => entry.guest.searchText));
+    let matches = this.finder
+      .findIndexes(longestWord)
+      .map((index) => sortedEntries[index] as Entry);
+    for (const word of otherWords) {
+      matches = matches.filter((entry) => entry.guest.searchText.includes(word));
+    }
+    return matches;
   }
 }

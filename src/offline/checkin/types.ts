@@ -1,6 +1,7 @@
 import type { RequestBody, Schemas } from '../../api/sendRequest';
 
-export type CachedGuest = Schemas['CachedGuest'];
+export type SyncedGuest = Schemas['SyncedGuest'];
+export type CachedGuest = SyncedGuest & { searchText: string };
 export type GuestChanges = Schemas['GuestChanges'];
 export type TicketLookup = Schemas['TicketLookupResult'];
 export type ScannerDevice = Required<Schemas['ScannerReport']>;

@@ -1,21 +1,18 @@
 import type {
-  CachedGuest,
+  SyncedGuest,
   CheckInApi,
   GuestChanges,
   UploadedScan,
 } from '../../offline/checkin/types';
-import { normalizeSearchText } from '../../utils/search';
 
-export function buildGuest(index: number, fields: Partial<CachedGuest> = {}): CachedGuest {
-  const name = fields.name ?? `Guest ${index}`;
+export function buildGuest(index: number, fields: Partial<SyncedGuest> = {}): SyncedGuest {
   return {
     id: `guest-${index}`,
     qrToken: `token-${index}`,
-    name,
+    name: `Guest ${index}`,
     company: null,
     email: null,
     phone: null,
-    searchText: normalizeSearchText(name),
     ticketTypeId: 'ticket-type-1',
     status: 'registered',
     paymentDue: false,
@@ -29,7 +26,7 @@ export function buildGuest(index: number, fields: Partial<CachedGuest> = {}): Ca
   };
 }
 
-export function buildGuests(count: number): CachedGuest[] {
+export function buildGuests(count: number): SyncedGuest[] {
   return Array.from({ length: count }, (_item, index) => buildGuest(index));
 }
 
@@ -43,15 +40,15 @@ export class FakeCheckInServer implements CheckInApi {
 
   /** `changes` is every version of every guest, oldest first. */
   constructor(
-    private changes: CachedGuest[],
-    private readonly pageSize = 2000,
+    private changes: SyncedGuest[],
+    private readonly pageSize = 1000,
   ) {}
 
-  putGuests(...guests: CachedGuest[]): void {
+  putGuests(...guests: SyncedGuest[]): void {
     this.changes.push(...guests);
   }
 
-  restoreBackup(guests: CachedGuest[]): void {
+  restoreBackup(guests: SyncedGuest[]): void {
     this.epoch += 1;
     this.changes = guests;
   }
@@ -85,7 +82,7 @@ export class FakeCheckInServer implements CheckInApi {
     return { guest: this.findGuest(qrToken) ?? null, otherEventName: null };
   }
 
-  private findGuest(qrToken: string): CachedGuest | undefined {
+  private findGuest(qrToken: string): SyncedGuest | undefined {
     return this.changes.filter((guest) => guest.qrToken === qrToken).at(-1);
   }
 }

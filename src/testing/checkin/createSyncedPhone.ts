@@ -1,4 +1,4 @@
-import type { CachedGuest } from '../../offline/checkin/types';
+import type { SyncedGuest } from '../../offline/checkin/types';
 import { FakeCheckInServer } from './FakeCheckInServer';
 import { SimulatedPhone } from './SimulatedPhone';
 
@@ -9,7 +9,7 @@ export function createPhone(server: FakeCheckInServer): SimulatedPhone {
 }
 
 /** A phone that has downloaded `guests` from a new server. */
-export async function createSyncedPhone(guests: CachedGuest[]) {
+export async function createSyncedPhone(guests: SyncedGuest[]) {
   const server = new FakeCheckInServer([...guests]);
   const phone = createPhone(server);
   await phone.event.sync();

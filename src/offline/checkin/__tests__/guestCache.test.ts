@@ -37,6 +37,16 @@ describe('listing', () => {
     expect(listNames(phone, 'all', search)).toEqual([expectedName]);
   });
 
+  it.each(['0550000123', '+966 55 000 0123', '٠٥٥٠٠٠٠١٢٣'])(
+    'finds a phone number written as %s',
+    async (search) => {
+      const guest = buildGuest(1, { phone: '+966550000123' });
+      const { phone } = await createSyncedPhone([buildGuest(0), guest]);
+
+      expect(listNames(phone, 'all', search)).toEqual(['Guest 1']);
+    },
+  );
+
   it('keeps the list in name order when a guest is renamed', async () => {
     const { phone, server } = await createSyncedPhone(buildGuests(2));
     expect(listNames(phone)).toEqual(['Guest 0', 'Guest 1']);

@@ -30,6 +30,7 @@ export async function openScanner(page: Page, eventName: string): Promise<void> 
 
 export async function openCommandCenter(page: Page, eventName: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(eventName) }).click();
-  await page.getByRole('button', { name: 'Command center' }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Command center' }).click();
   await expect(page.getByText('of capacity')).toBeVisible();
 }

@@ -76,6 +76,18 @@ test('swiping the board shows the next column', async ({ owner, openPhone }) => 
   await expect(page.getByRole('radio', { name: /^In progress/ })).toBeChecked();
 });
 
+test('deleting the only task returns to the empty board', async ({ owner, openPhone }) => {
+  await createTask(owner);
+  const { page } = await openPhone(owner);
+  await openBoard(page);
+
+  await getTaskCard(page).click();
+  await page.getByRole('button', { name: 'Delete task' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete task' }).click();
+
+  await expect(page.getByText('No tasks yet')).toBeVisible();
+});
+
 test('staff cannot move the task of someone else', async ({ owner, openPhone }) => {
   await createTask(owner);
   const { page } = await openPhone(await createMember(owner, 'staff'));

@@ -131,16 +131,14 @@ export function useMoveTask(task: Task) {
   });
 }
 
-export function useDeleteTask(task: Task) {
+export function useDeleteTask() {
   const submitMutation = useQueuedMutation();
-  return useMutation({
-    mutationFn: () =>
-      submitMutation({
-        request: buildRequest('delete', '/tasks/{task_id}', { path: { task_id: task.id } }),
-        resource: 'task',
-        action: 'delete',
-        recordId: task.id,
-        title: task.title,
-      }),
-  });
+  return (task: Task) =>
+    submitMutation({
+      request: buildRequest('delete', '/tasks/{task_id}', { path: { task_id: task.id } }),
+      resource: 'task',
+      action: 'delete',
+      recordId: task.id,
+      title: task.title,
+    });
 }

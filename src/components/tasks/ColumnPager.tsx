@@ -6,8 +6,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme';
 
-const COLUMN_GAP = spacing.md;
-const NEXT_COLUMN_VISIBLE_WIDTH = 44;
+const COLUMN_GAP = spacing.lg;
+const NEXT_COLUMN_VISIBLE_WIDTH = 40;
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const SWIPE_COMMIT_DISTANCE = 60;
 const VELOCITY_PROJECTION_SECONDS = 0.15;

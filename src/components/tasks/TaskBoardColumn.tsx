@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   empty: { padding: spacing.xxl, backgroundColor: colors.surfaceVariant },
   footer: {
-    height: spacing.sm,
+    height: spacing.md,
     borderBottomStartRadius: radius.card,
     borderBottomEndRadius: radius.card,
     backgroundColor: colors.surfaceVariant,

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteTask, type Task } from '../../api/tasks';
 import { isolateText } from '../../utils/bidi';
-import { useSaveToast } from '../sync/useSaveToast';
-import { IconButton, useConfirm, useToast } from '../ui';
+import { useQueuedAction } from '../sync/useQueuedAction';
+import { IconButton, useConfirm } from '../ui';
 
 type Props = { task: Task };
 
@@ -12,9 +12,8 @@ export default function TaskHeaderActions({ task }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const deleteTask = useDeleteTask(task);
-  const showSaveToast = useSaveToast();
+  const deleteTask = useDeleteTask();
+  const runAction = useQueuedAction();
 
   async function confirmDelete() {
     const isConfirmed = await confirm({
@@ -24,14 +23,8 @@ export default function TaskHeaderActions({ task }: Props) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    // The overlay can unmount this component first, which would drop the callbacks of `mutate`.
-    await deleteTask.mutateAsync().then(
-      (outcome) => {
-        navigation.goBack();
-        showSaveToast(outcome, t('tasks.deleted'));
-      },
-      (error: Error) => showToast(error.message, 'danger'),
-    );
+    const isDeleted = await runAction(deleteTask(task), t('tasks.deleted'));
+    if (isDeleted) navigation.goBack();
   }
 
   return (

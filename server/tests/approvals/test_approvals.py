@@ -1,12 +1,12 @@
 from uuid import UUID
 
 import pytest
-from tests.expenses.factories import create_expense
 
 from tarhab.approvals.jobs import release_blocked_approvals
 from tarhab.core.background import run_job
 from tarhab.workspaces.models import Member, Role
 from tests.events.factories import create_event
+from tests.expenses.factories import create_expense
 from tests.quotations.factories import apply_actions, create_quotation
 from tests.support.api import add_member
 from tests.support.statements import record_statements

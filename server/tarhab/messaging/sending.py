@@ -69,7 +69,12 @@ def send_to_guest(send: MessageSend) -> None:
         apply_error_to_batch(message.id, error)
         # Releases the other rows before the worker locks this one.
         db.session.commit()
-        raise
+        raise convert_opt_out(error) from None
+
+
+def convert_opt_out(error: DeliveryError) -> DeliveryError:
+    """Log a guest who stopped marketing as skipped, so that no retry reaches them."""
+    return DeliverySkippedError(error.reason) if error.reason == "marketing_stopped" else error
 
 
 def apply_error_to_batch(message_id: UUID, error: DeliveryError) -> None:

@@ -15,7 +15,7 @@ from tarhab.core.tenancy import across_workspaces, activate_workspace
 from tarhab.guests.models import Guest
 from tarhab.mail.delivery import mark_delivered, mark_failed, mark_sent
 from tarhab.messaging.models import MessageSend, WhatsAppAccount
-from tarhab.messaging.sending import apply_error_to_batch, parse_callback_data
+from tarhab.messaging.sending import apply_error_to_batch, convert_opt_out, parse_callback_data
 from tarhab.workspaces.models import Workspace
 
 _OPT_OUT_REPLIES = {
@@ -110,7 +110,7 @@ def _apply_status(send: MessageSend, attempt_number: int, status: JsonObject) ->
     elif status["status"] == "failed":
         error = classify_error_code(next((item["code"] for item in status["errors"]), None))
         previous_status = send.status
-        mark_failed(send, attempt_number, error)
+        mark_failed(send, attempt_number, convert_opt_out(error))
         if send.status != previous_status:
             apply_error_to_batch(send.message_id, error)
 

@@ -152,6 +152,16 @@ def test_a_stop_reply_opts_the_guest_out(owner, message, post_webhook, reply, ex
     assert list_outcomes(owner, message)[0][0] == expected_status
 
 
+def test_a_stop_reply_to_another_workspace_changes_nothing(owner, other_owner, message):
+    reply = {"from": PHONE[1:], "text": {"body": "stop"}}
+    body, headers = sign_notification("messages", {"messages": [reply]})
+
+    other_owner.post(connect_whatsapp(other_owner)["webhookUrl"], data=body, headers=headers)
+    run_worker(owner)
+
+    assert list_outcomes(owner, message) == [("sent", None)]
+
+
 def test_a_template_status_report_lists_the_templates_again(app, owner, whatsapp, post_webhook):
     next(item for item in whatsapp.templates if item["language"] == "en_US")["status"] = "PAUSED"
 

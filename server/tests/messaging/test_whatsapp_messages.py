@@ -105,7 +105,6 @@ def test_an_image_header_links_to_an_rgb_image(anonymous, invitation_components)
         (131026, "not_on_whatsapp"),
         (132018, "invalid_request"),
         (131049, "marketing_limit"),
-        (131050, "marketing_stopped"),
         (130497, "recipient_not_allowed"),
         (999999, "whatsapp_refused"),
     ],
@@ -226,6 +225,15 @@ def test_a_guest_who_stopped_marketing_is_skipped_by_marketing_templates(
     message = send_message(owner, event_id, invitation_id)
 
     assert list_outcomes(owner, message) == [("skipped", "marketing_stopped"), ("queued", None)]
+
+
+def test_a_guest_who_stopped_marketing_is_not_logged_as_failed(owner, queue_for_guests, whatsapp):
+    whatsapp.scenarios[FIRST_PHONE] = Scenario(error_code=131050)
+    message = queue_for_guests(1)
+
+    run_worker(owner)
+
+    assert list_outcomes(owner, message) == [("skipped", "marketing_stopped")]
 
 
 def test_disconnecting_fails_what_is_queued(owner, queue_for_guests):

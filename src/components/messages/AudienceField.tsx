@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Audience } from '../../api/messages';
+import { useTicketTypes } from '../../api/registration';
+import { Field, FilterChips, SelectField } from '../ui';
+
+const AUDIENCES: Audience[] = ['all', 'not_checked_in', 'ticket_type', 'checked_in'];
+
+export type AudienceChoice = { audience: Audience; ticketTypeId?: string };
+
+type Props = {
+  eventId: string;
+  value: AudienceChoice;
+  onChange: (value: AudienceChoice) => void;
+};
+
+export default function AudienceField({ eventId, value, onChange }: Props) {
+  const { t } = useTranslation();
+  const ticketTypes = useTicketTypes(eventId).data?.items ?? [];
+
+  return (
+    <>
+      <Field label={t('messages.compose.audience')}>
+        <FilterChips
+          label={t('messages.compose.audience')}
+          options={AUDIENCES.map((audience) => ({
+            value: audience,
+            label: t(`messages.audience.${audience}`),
+          }))}
+          value={value.audience}
+          onChange={(audience) =>
+            onChange({
+              audience,
+              ticketTypeId: audience === 'ticket_type' ? ticketTypes[0]?.id : undefined,
+            })
+          }
+        />
+      </Field>
+      {value.audience === 'ticket_type' && (
+        <SelectField
+          label={t('messages.audience.ticket_type')}
+          options={ticketTypes.map(({ id, name }) => ({ value: id, label: name }))}
+          value={value.ticketTypeId}
+          onChange={(ticketTypeId) => onChange({ ...value, ticketTypeId })}
+        />
+      )}
+    </>
+  );
+}

@@ -146,7 +146,7 @@ label.option:has(:enabled:checked) { border-color: var(--primary-text); box-shad
 .hero { position: relative; isolation: isolate; display: flex; flex-direction: column; justify-content: space-between; min-height: 300px; overflow: hidden; background: var(--brand); color: var(--on-brand); }
 .hero .cover, .hero.has-cover::after { position: absolute; z-index: -1; inset: 0; width: 100%; height: 100%; object-fit: cover; }
 .hero.has-cover { min-height: 360px; }
-.hero.has-cover::after { content: ''; background: linear-gradient(rgb(20 28 45 / 15%), rgb(20 28 45 / 25%) 35%, rgb(20 28 45 / 88%)); }
+.hero.has-cover::after { content: ''; background: linear-gradient(rgb(20 28 45 / 10%) 20%, rgb(20 28 45 / 62%) 55%, rgb(20 28 45 / 90%)); }
 .hero-text { width: 100%; max-width: var(--content-width); margin-inline: auto; padding: 24px var(--gutter) 48px; }
 .hero h1 { font-size: 2.125rem; line-height: 1.25; }
 .hero p { margin-block-start: 6px; color: var(--on-brand-secondary); font-size: 0.9375rem; }
@@ -182,7 +182,7 @@ fieldset:not(:has(.priced :checked)) .payment-note { display: none; }
 .brand-page { position: relative; isolation: isolate; display: flex; flex-direction: column; min-height: 100vh; background: var(--brand); }
 .brand-page .top-bar { padding-block-end: 0; }
 .brand-page .page-footer { margin-block-start: auto; color: var(--on-brand-secondary); }
-.brand-page .arches { inset-inline-end: 0; max-width: 100%; }
+.brand-page .arches { inset-inline-end: 0; max-width: 100%; mask-image: linear-gradient(#000 40%, transparent); }
 html:has(.brand-page) { background: var(--brand); }
 .narrow { --focus: var(--accent); display: grid; grid-template-columns: minmax(0, 1fr); gap: 14px; width: 100%; max-width: 440px; margin-inline: auto; padding-inline: var(--gutter); }
 .page-heading { padding-block: 8px 4px; color: var(--on-brand); text-align: center; }

@@ -38,6 +38,7 @@ def seed_records(agency: Agency) -> None:
                 "capacity": capacity,
                 "start_at": build_local_time(*start),
                 "end_at": build_local_time(*end),
+                "created_at": build_local_time(min(start[0], 0) - 30, 10),
             }
         )
         set_event_status(event, status)

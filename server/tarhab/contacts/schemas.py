@@ -84,9 +84,7 @@ class TimelineItemSchema(OutputSchema):
         metadata={"description": "A payment's invoice, a message's event, or else `id`."}
     )
     text = fields.String(
-        metadata={
-            "description": "The note, the document number, or the name of the category, event or message."
-        }
+        metadata={"description": "The note, document number, category, or event or message name."}
     )
     status = fields.String(
         allow_none=True,

@@ -68,7 +68,7 @@ export default function ExpenseDetails({ expense }: Props) {
         {expense.status === 'approved' && (
           <LabelValueRow
             label={t('expenses.detail.approval')}
-            value={expense.approverName ?? t('expenses.detail.no_approval_needed')}
+            value={expense.approverName ?? t('approvals.not_needed')}
           />
         )}
       </Card>

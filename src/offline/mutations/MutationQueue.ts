@@ -15,7 +15,13 @@ import type { Mutation, MutationOutcome, QueueEntry, QueueSnapshot } from './typ
 const SUBMIT_TIMEOUT_MS = 8_000;
 
 type QueueServices = Pick<Services, 'crashReporter' | 'fileStorage' | 'network'>;
-type SubmitListener = (result: MutationOutcome | ApiError) => void;
+
+/** A call of `submit` that is still waiting for the server's answer. */
+interface Submission {
+  resolve(outcome: MutationOutcome): void;
+  /** Takes the write out of the queue first, because its form still holds the input. */
+  reject(error: ApiError): Promise<void>;
+}
 
 /**
  * Stores each write before sending it, and replays the stored writes in order. Image changes
@@ -27,7 +33,7 @@ export class MutationQueue {
   private readonly storage: QueueStorage;
   private readonly writeLoop: ReplayLoop;
   private readonly uploadLoop: ReplayLoop;
-  private readonly submitListeners = new Map<string, SubmitListener>();
+  private readonly submissions = new Map<string, Submission>();
   private entries: QueueEntry[] = [];
   private lastSequence = 0;
   private loadPromise?: Promise<void>;
@@ -43,7 +49,7 @@ export class MutationQueue {
     this.writeLoop = new ReplayLoop(
       () => this.replayEntry(this.findNextWrite()),
       () => {
-        this.submitListeners.forEach((listener) => listener('queued'));
+        this.submissions.forEach((submission) => submission.resolve('queued'));
         void this.releaseSyncedEntries();
         void this.uploadLoop.run();
       },
@@ -82,16 +88,14 @@ export class MutationQueue {
       ? amendEntry(amendedEntry, mutation)
       : { ...mutation, id: generateId(), sequence: ++this.lastSequence };
     await this.saveEntry(entry);
-    const result = isImageMutation(entry) ? 'queued' : await this.waitForResult(entry);
-    if (result instanceof ApiError) {
-      await (amendedEntry ? this.saveEntry(amendedEntry) : this.deleteEntries([entry]));
-      throw result;
-    }
+    const rollBack = () =>
+      amendedEntry ? this.saveEntry(amendedEntry) : this.deleteEntries([entry]);
+    const outcome = isImageMutation(entry) ? 'queued' : await this.waitForOutcome(entry, rollBack);
     await this.deleteEntries(
       this.entries.filter((other) => other.sequence < entry.sequence && supersedes(entry, other)),
     );
     if (isImageMutation(entry)) void this.uploadLoop.run();
-    return result;
+    return outcome;
   }
 
   /** Sends a refused entry again as it is. */
@@ -118,15 +122,27 @@ export class MutationQueue {
     }));
   }
 
-  private waitForResult(entry: QueueEntry): Promise<MutationOutcome | ApiError> {
-    return new Promise((resolve) => {
-      const listener: SubmitListener = (result) => {
+  private waitForOutcome(
+    entry: QueueEntry,
+    rollBack: () => Promise<void>,
+  ): Promise<MutationOutcome> {
+    return new Promise((resolve, reject) => {
+      const stopWaiting = () => {
         clearTimeout(timer);
-        this.submitListeners.delete(entry.id);
-        resolve(result);
+        this.submissions.delete(entry.id);
       };
-      const timer = setTimeout(() => listener('queued'), SUBMIT_TIMEOUT_MS);
-      this.submitListeners.set(entry.id, listener);
+      const submission: Submission = {
+        resolve(outcome) {
+          stopWaiting();
+          resolve(outcome);
+        },
+        async reject(error) {
+          stopWaiting();
+          await rollBack().finally(() => reject(error));
+        },
+      };
+      const timer = setTimeout(() => submission.resolve('queued'), SUBMIT_TIMEOUT_MS);
+      this.submissions.set(entry.id, submission);
       void this.writeLoop.run();
     });
   }
@@ -171,13 +187,15 @@ export class MutationQueue {
   private async recordSuccess(entry: QueueEntry): Promise<void> {
     this.store.setState(({ synced }) => ({ synced: [...synced, entry] }));
     await this.deleteEntries([entry]);
-    this.submitListeners.get(entry.id)?.('saved');
+    this.submissions.get(entry.id)?.resolve('saved');
   }
 
   private async recordRefusal(entry: QueueEntry, error: ApiError): Promise<void> {
     const { code, message, fieldErrors } = error;
-    await this.saveEntry({ ...entry, refusal: { code, message, fieldErrors } });
-    this.submitListeners.get(entry.id)?.(error);
+    const submission = this.submissions.get(entry.id);
+    await (submission
+      ? submission.reject(error)
+      : this.saveEntry({ ...entry, refusal: { code, message, fieldErrors } }));
     // A refusal often means that the record changed on the server.
     void this.refetchQueries();
   }

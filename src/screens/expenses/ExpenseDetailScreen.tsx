@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useExpense, useExpenseMutations, type Expense } from '../../api/expenses';
 import QueryScreen from '../../components/app/QueryScreen';
+import ApprovalActions from '../../components/approvals/ApprovalActions';
 import ExpenseDetails from '../../components/expenses/ExpenseDetails';
 import { EXPENSE_STATUS_TONES } from '../../components/expenses/expenseStatus';
 import ReceiptSection from '../../components/expenses/ReceiptSection';
@@ -108,6 +109,15 @@ export default function ExpenseDetailScreen({
             />
           )}
           <ExpenseDetails expense={expense} />
+          {canApprove &&
+            expense.status === 'pending_approval' &&
+            expense.syncState !== 'waiting' && (
+              <ApprovalActions
+                item={{ kind: 'expense', id: expense.id }}
+                title={expense.category}
+                canApprove={expense.canApprove}
+              />
+            )}
           <ReceiptSection expense={expense} />
         </Screen>
       )}

@@ -10,7 +10,8 @@ import {
 } from '../offline/mutations/hooks';
 import { buildRequest } from '../offline/mutations/requests';
 import { generateId } from '../utils/ids';
-import { createSearchMatcher, normalizeSearchText } from '../utils/search';
+import { createSearchMatcher } from '../utils/search';
+import { buildSearchText } from '../utils/searchText';
 import { useApiList, useApiQuery, useCachedListItem } from './hooks';
 import type { Schemas } from './sendRequest';
 
@@ -26,17 +27,9 @@ interface ContactFilter {
 }
 
 const CONTACT_PAGE_SIZE = 100;
-const MAX_CALLING_CODE_LENGTH = 3;
 
-function buildSearchText({ name, company, email, tags, phone }: Contact): string {
-  const digits = phone?.replace('+', '') ?? '';
-  // The length of the calling code is not known here, so each possible local form is included.
-  const localForms = Array.from(
-    { length: digits ? MAX_CALLING_CODE_LENGTH : 0 },
-    (_, index) => `0${digits.slice(index + 1)}`,
-  );
-  const phoneForms = digits ? [`00${digits}`, ...localForms] : [];
-  return normalizeSearchText([name, company, email, ...tags, ...phoneForms].join(' '));
+function getSearchText({ name, company, email, tags, phone }: Contact): string {
+  return buildSearchText([name, company, email, ...tags], phone);
 }
 
 function createContactMatcher({ kind, search, tag }: ContactFilter) {
@@ -44,7 +37,7 @@ function createContactMatcher({ kind, search, tag }: ContactFilter) {
   return (contact: Contact) =>
     (!kind || kind.includes(contact.kind)) &&
     (!tag || contact.tags.includes(tag)) &&
-    (!search || matchesSearch(buildSearchText(contact)));
+    (!search || matchesSearch(getSearchText(contact)));
 }
 
 function countByKind(contacts: Contact[]): Record<ContactKind, number> {

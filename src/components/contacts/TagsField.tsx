@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useContactTags } from '../../api/contacts';
 import { spacing } from '../../theme';
 import { findSuggestions } from '../../utils/suggestions';
-import { Button, Chip, Row, TextField } from '../ui';
+import { Button, Chip, TextField } from '../ui';
 import { appendTag, MAX_TAG_COUNT, MAX_TAG_LENGTH } from './contactFormValues';
 import type { ContactFormControl } from './useContactForm';
 
@@ -52,7 +52,7 @@ export default function TagsField({ control }: Props) {
         }
         optional
       />
-      <Row wrap style={styles.chips}>
+      <View style={styles.chips}>
         {tags.map((tag) => (
           <Chip
             key={tag}
@@ -66,12 +66,12 @@ export default function TagsField({ control }: Props) {
         {suggestions.map((tag) => (
           <Chip key={tag} role="checkbox" label={tag} icon="plus" onPress={() => addTag(tag)} />
         ))}
-      </Row>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   addButton: { marginEnd: -spacing.md },
-  chips: { rowGap: 0, paddingTop: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingTop: spacing.xs },
 });

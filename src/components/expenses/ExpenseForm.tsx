@@ -12,6 +12,7 @@ import {
   type Expense,
   type ExpenseFields,
 } from '../../api/expenses';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useWorkspace } from '../../hooks/useSession';
 import { useRefusedEntry } from '../../offline/mutations/hooks';
 import { pickChangedFields } from '../../offline/mutations/requests';
@@ -40,12 +41,17 @@ export default function ExpenseForm({ expense, eventId = '', mutationId }: Props
   const navigation = useNavigation();
   const showSaveToast = useSaveToast();
   const { currency, timezone } = useWorkspace();
+  const { formatAmount } = useFormatters();
   const usedCategories = useExpenseCategories();
   const { createExpense, updateExpense, saveReceipt } = useExpenseMutations(mutationId);
   const refusedEntry = useRefusedEntry(mutationId);
   const [expenseId] = useState(() => expense?.id ?? generateId());
   const [defaultValues] = useState(() =>
-    toExpenseFormValues({ eventId, expenseDate: toIsoDate(new Date(), timezone) }, expense),
+    toExpenseFormValues(
+      { eventId, expenseDate: toIsoDate(new Date(), timezone) },
+      (amount) => formatAmount(amount, currency),
+      expense,
+    ),
   );
   const schema = createExpenseSchema(currency);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });

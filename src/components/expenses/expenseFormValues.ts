@@ -26,12 +26,13 @@ export type ExpenseFormOutput = z.output<ExpenseSchema>;
 
 export function toExpenseFormValues(
   defaults: { eventId: string; expenseDate: string },
+  formatAmount: (amount: string) => string,
   expense?: Expense,
 ): ExpenseFormValues {
   return {
     eventId: expense?.eventId ?? defaults.eventId,
-    amount: expense?.amount ?? '',
-    vatAmount: expense?.vatAmount ?? '',
+    amount: expense ? formatAmount(expense.amount) : '',
+    vatAmount: expense ? formatAmount(expense.vatAmount) : '',
     category: expense?.category ?? '',
     vendorId: expense?.vendorId ?? '',
     expenseDate: expense?.expenseDate ?? defaults.expenseDate,

@@ -23,7 +23,7 @@ export function useTimelineText({ kind, text, status, amount, authorName }: Time
     case 'note':
       return {
         title: t('contacts.timeline.kind.note', { name: isolateText(authorName ?? '') }),
-        subtitle: text,
+        subtitle: isolateText(text),
       };
     case 'event':
       return { title: t('contacts.timeline.kind.event'), subtitle: text };

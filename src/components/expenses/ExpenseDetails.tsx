@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Expense } from '../../api/expenses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useWorkspace } from '../../hooks/useSession';
-import { isolateLtr } from '../../utils/bidi';
+import { isolateLtr, isolateText } from '../../utils/bidi';
 import {
   AppText,
   Avatar,
@@ -56,7 +56,7 @@ export default function ExpenseDetails({ expense }: Props) {
         )}
       </RowGroup>
       <Card>
-        {expense.description && <AppText selectable>{expense.description}</AppText>}
+        {expense.description && <AppText selectable>{isolateText(expense.description)}</AppText>}
         <LabelValueRow label={t('expenses.fields.date')} value={formatDate(expense.expenseDate)} />
         {supplierInvoiceNumber && (
           <LabelValueRow

@@ -19,16 +19,16 @@ export default function LineRow({ line, netAmount, exemptionText, onPress }: Pro
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
   const { formatAmount } = useWorkspaceMoney();
-  const rate = isolateLtr(formatPercent(line.vatRate, PERCENT_DECIMAL_PLACES));
+  const summary = t('finance.lines.summary', {
+    qty: formatNumber(line.qty),
+    price: formatAmount(line.unitPrice),
+    rate: isolateLtr(formatPercent(line.vatRate, PERCENT_DECIMAL_PLACES)),
+  });
 
   return (
     <ListRow
       title={line.description}
-      subtitle={joinDetails([
-        `${formatNumber(line.qty)} × ${formatAmount(line.unitPrice)}`,
-        t('finance.lines.vat_at', { rate }),
-        exemptionText,
-      ])}
+      subtitle={joinDetails([summary, exemptionText])}
       subtitleLines={0}
       value={formatAmount(netAmount)}
       onPress={onPress}

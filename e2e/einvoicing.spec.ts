@@ -64,7 +64,10 @@ test('a cleared invoice shows ZATCA’s QR code and shares its XML', async ({ ow
   await openInvoice(phone.page);
   await expect(phone.page.getByText(/^Cleared by ZATCA on/)).toBeVisible();
 
-  const qrContent = await decodeQrCode(phone.page.getByRole('img', { name: 'E-invoice QR code' }));
+  await phone.page.getByRole('button', { name: 'Enlarge the QR code' }).click();
+  const qrSheet = phone.page.getByRole('dialog', { name: 'E-invoice QR code' });
+  const qrContent = await decodeQrCode(qrSheet.getByRole('img', { name: 'E-invoice QR code' }));
+  await qrSheet.getByRole('button', { name: 'Close' }).click();
   await phone.page.getByRole('button', { name: 'Share XML' }).click();
 
   const file = await phone.waitForSharedFile();

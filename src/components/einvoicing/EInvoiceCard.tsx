@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/sendRequest';
 import { spacing } from '../../theme';
-import { AppText, Card, QrCode } from '../ui';
+import { AppText, Card } from '../ui';
 import EInvoiceActions from './EInvoiceActions';
+import EInvoiceQrCode from './EInvoiceQrCode';
 import EInvoiceSummary from './EInvoiceSummary';
 import ZatcaMessages from './ZatcaMessages';
-
-const QR_CODE_SIZE = 112;
 
 type Props = { invoice: Schemas['Invoice'] };
 
@@ -25,9 +24,7 @@ export default function EInvoiceCard({ invoice }: Props) {
           <EInvoiceSummary invoiceId={invoice.id} einvoice={einvoice} />
         </View>
         {/* Until clearance, a standard invoice has no QR code that a buyer may use. */}
-        {invoice.isShareable && (
-          <QrCode value={einvoice.qrBase64} label={t('einvoicing.card.qr')} size={QR_CODE_SIZE} />
-        )}
+        {invoice.isShareable && <EInvoiceQrCode content={einvoice.qrBase64} />}
       </View>
       <ZatcaMessages tone="danger" title={t('einvoicing.card.errors')} messages={einvoice.errors} />
       <ZatcaMessages

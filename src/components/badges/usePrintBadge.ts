@@ -26,7 +26,8 @@ export function usePrintBadge(eventId: string) {
         semibold: await fileStorage.readAssetAsBase64(fontAssets[fontFamilies.semibold]),
       };
       await printer.printHtml(renderBadgesHtml(guests.map(createLayout), size, page, fonts), page);
-      await recordPrintedBadges(guests.map(({ id }) => id));
+      // Not awaited: on a slow network the next guest at the door must not wait for the server.
+      recordPrintedBadges(guests.map(({ id }) => id)).catch(crashReporter.recordError);
     } catch (error) {
       crashReporter.recordError(error);
       showToast(t('badges.print_failed'), 'danger');

@@ -195,4 +195,6 @@ def _require_valid_name(name: str) -> None:
     if not name:
         raise ValidationError(_("The name is missing."))
     require_intact_text(name)
+    if not any(map(str.isalpha, name)):
+        raise ValidationError(_("This isn’t a name: it has no letters."))
     _SHORT_TEXT.deserialize(name)

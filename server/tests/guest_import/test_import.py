@@ -93,6 +93,7 @@ def test_a_duplicate_has_the_same_name_and_no_different_address(owner, event_id,
         ("???? ???????,", "Letters were lost"),
         ("Marin, Renée,renee@example.com", "more cells than the header"),
         ("x" * 121 + ",", "120 characters"),
+        ("```,", "no letters"),
         ("Omar\x00,", "isn’t allowed"),
     ],
 )

@@ -17,6 +17,9 @@ const DIFFICULT_NAMES = [
   'Li',
 ];
 
+// About 300 dpi, a printer's resolution. At 96 dpi a QR module is under 4 pixels wide.
+test.use({ deviceScaleFactor: 3 });
+
 async function countPdfPages(page: Page): Promise<number> {
   const pdf = await page.pdf({ preferCSSPageSize: true });
   return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length ?? 0;
@@ -80,8 +83,6 @@ test('difficult names fit every badge size on A4 sheets', async ({ owner, openPh
     await renderPrintJob(page, await phone.waitForPrintJob(index));
     expect(await listOverflowingTexts(page), size).toEqual([]);
     expect(await countPdfPages(page), size).toBe(sheetCount);
-    if (process.env.GUESTS_PDF)
-      await page.pdf({ preferCSSPageSize: true, path: `/tmp/guests-badge-${index}.pdf` });
   }
 });
 

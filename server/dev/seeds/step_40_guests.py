@@ -1,16 +1,19 @@
 """A few hundred invented guests with Arabic and Latin names."""
 
+from datetime import timedelta
 from itertools import product
 from random import Random
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from dev.seeds.agency import Agency
+from tarhab.core.clock import get_now
 from tarhab.core.database import JsonObject, db
 from tarhab.core.search import normalize_search_text
 from tarhab.events.models import Event
 from tarhab.guests.bulk import NewGuest, add_guests
 from tarhab.guests.company import is_company_field
+from tarhab.guests.models import Guest
 from tarhab.guests.operations import cancel_guest
 from tarhab.guests.seats import list_ticket_types
 from tarhab.registration.models import FormField, FormFieldKind
@@ -26,7 +29,13 @@ _GIVEN_NAMES = {
     "Layla": "ليلى", "Maha": "مها", "Nawaf": "نواف", "Osama": "أسامة", "Rana": "رنا",
     "Salman": "سلمان", "Shahad": "شهد", "Turki": "تركي", "Yara": "يارا", "Ziyad": "زياد",
     "Bandar": "بندر", "Dana": "دانة", "Ghada": "غادة", "Ibrahim": "إبراهيم", "Jawaher": "جواهر",
-    "Majed": "ماجد", "Nouf": "نوف", "Waleed": "وليد", "Lama": "لمى",
+    "Majed": "ماجد", "Nouf": "نوف", "Waleed": "وليد", "Lama": "لمى", "Abeer": "عبير",
+    "Adel": "عادل", "Afnan": "أفنان", "Ahmed": "أحمد", "Ali": "علي", "Anas": "أنس",
+    "Arwa": "أروى", "Aseel": "أسيل", "Badr": "بدر", "Basma": "بسمة", "Dalal": "دلال",
+    "Fahad": "فهد", "Farah": "فرح", "Hala": "هالة", "Hassan": "حسن", "Huda": "هدى",
+    "Jamal": "جمال", "Joud": "جود", "Lina": "لينا", "Mishal": "مشعل", "Mona": "منى",
+    "Nada": "ندى", "Naif": "نايف", "Rakan": "راكان", "Rawan": "روان", "Saad": "سعد",
+    "Sami": "سامي", "Sultan": "سلطان", "Talal": "طلال", "Wafa": "وفاء", "Yousef": "يوسف",
 }  # fmt: skip
 _FAMILY_NAMES = {
     "Al-Otaibi": "العتيبي", "Al-Zahrani": "الزهراني", "Al-Shammari": "الشمري",
@@ -51,6 +60,10 @@ def seed_records(agency: Agency) -> None:
         event = agency.events[key]
         guests = _build_guests(random, event, guest_count, arabic_share)
         add_guests(event, guests)
+        registered_at = min(event.start_at, get_now()) - timedelta(days=9, minutes=23)
+        db.session.execute(
+            update(Guest).where(Guest.event_id == event.id).values(created_at=registered_at)
+        )
         for guest in guests[1::_GUESTS_PER_CANCELLATION]:
             cancel_guest(guest.id)
 

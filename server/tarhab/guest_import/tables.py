@@ -116,9 +116,15 @@ def _holds_guest_list(rows: list[NumberedRow]) -> bool:
 
 
 def _find_header_index(rows: list[NumberedRow]) -> int:
-    """Return the first row with the most known headers, and among those the most filled cells."""
-    scores = [
-        (count_known_headers(cells), sum(bool(cell.strip()) for cell in cells))
-        for _number, cells in rows
-    ]
+    scores = [_rate_header(cells) for _number, cells in rows]
     return scores.index(max(scores))
+
+
+def _rate_header(cells: list[str]) -> tuple[int, int]:
+    """Rank by known headers, then above a one-cell title such as "Guests".
+
+    Without any known header, the fullest row ranks first.
+    """
+    known_count = count_known_headers(cells)
+    filled_count = sum(bool(cell.strip()) for cell in cells)
+    return known_count, min(filled_count, 2) if known_count else filled_count

@@ -120,6 +120,12 @@ def test_a_list_of_names_alone_keeps_a_comma_inside_a_name(owner, event_id):
     assert {name for name, _email, _phone in guests} == {"Marin, Renée", "Saleh, Omar"}
 
 
+def test_neither_a_title_nor_a_value_that_reads_like_a_header_is_the_header(owner, event_id):
+    content = "Guests,,\nName,Role,\nHuda,Speaker,\nOmar,Guest,late\n"
+
+    assert read_guests(owner, event_id, content) == {("Huda", None, None), ("Omar", None, None)}
+
+
 def test_the_first_sheet_with_guests_is_read_and_the_others_are_named(owner, event_id):
     content = build_workbook(
         Empty=[], Notes=[["Call the venue"]], Women=[["Name"], ["Huda"]], Men=[["Name"], ["Omar"]]

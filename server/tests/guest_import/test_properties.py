@@ -84,9 +84,23 @@ def test_any_file_gets_a_report_or_a_named_refusal(owner, content):
     assert response.status_code == 200 or list(response.json["fieldErrors"]) == ["file"]
 
 
-WORDS = (
-    ['نورة', 'العتيبي', 'علي', 'بن', 'عبدالله', 'آل', 'سعود', 'Renée', 'Marin,', "O'Brien", '"Zo"', 'Al-Harbi', 'Li', 'Jr.', 'Zoë;']
-)
+WORDS = [
+    "نورة",
+    "العتيبي",
+    "علي",
+    "بن",
+    "عبدالله",
+    "آل",
+    "سعود",
+    "Renée",
+    "Marin,",
+    "O'Brien",
+    '"Zo"',
+    "Al-Harbi",
+    "Li",
+    "Jr.",
+    "Zoë;",
+]
 
 
 @seed(1)

@@ -39,6 +39,12 @@ def test_erasure_leaves_no_personal_data_in_any_table(app, owner, guest):
     assert [trace for trace in traces if trace in dump_database(app)] == []
 
 
+def test_an_erased_guest_is_not_exported(owner, event_id, guest):
+    owner.delete(f"/guests/{guest['id']}")
+
+    assert len(owner.send("GET", f"/events/{event_id}/guests/export").text.splitlines()) == 1
+
+
 def test_an_erased_guest_is_neither_listed_nor_found(owner, event_id, guest):
     owner.delete(f"/guests/{guest['id']}")
 

@@ -8,6 +8,7 @@ import type { CachedGuest } from '../../offline/checkin/types';
 import { isolateLtr } from '../../utils/bidi';
 import { getLocalizedText } from '../../utils/localizedText';
 import { AppText, Card, LabelValueRow, SectionHeader } from '../ui';
+import { isCompanyField } from './guestFormValues';
 import { useTicketTypeName } from './useTicketTypeName';
 
 type Props = { event: Event; guest: CachedGuest };
@@ -19,7 +20,10 @@ export default function GuestDetailsCard({ event, guest }: Props) {
   const { data: record, error } = useGuest(guest.id);
   const formFields = useFormFields(event.id).data;
   const ticketTypeName = useTicketTypeName(event.id)(guest.ticketTypeId);
-  const allFields = [...(formFields?.items ?? []), ...(formFields?.removedItems ?? [])];
+  // The company is already shown under the name.
+  const allFields = [...(formFields?.items ?? []), ...(formFields?.removedItems ?? [])].filter(
+    (field) => !isCompanyField(field),
+  );
 
   function formatAnswer({ id, kind }: FormField): string | null {
     const answer = record?.answers[id];

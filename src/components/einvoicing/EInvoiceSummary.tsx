@@ -6,7 +6,7 @@ import { useWorkspace } from '../../hooks/useSession';
 import { AppText, StatusBadge } from '../ui';
 
 const STATUS_TONES = {
-  phase_one: 'neutral',
+  not_submitted: 'neutral',
   pending: 'warning',
   reported: 'success',
   cleared: 'success',
@@ -20,7 +20,7 @@ export default function EInvoiceSummary({ invoiceId, einvoice }: Props) {
   const { formatDate, formatTime } = useFormatters();
   const { timezone } = useWorkspace();
   useSubmissionPolling(invoiceId, einvoice);
-  const status = einvoice.submissionStatus ?? 'phase_one';
+  const status = einvoice.submissionStatus ?? 'not_submitted';
   const { acceptedAt } = einvoice;
 
   return (

@@ -1,6 +1,5 @@
 import type {
   OperationRequestBodyContent,
-  PathsWithMethod,
   ResponseObjectMap,
   SuccessResponse,
 } from 'openapi-typescript-helpers';
@@ -9,12 +8,6 @@ import type { components, paths } from './generated/schema';
 import { sendHttpRequest, type HttpMethod, type TransportOptions } from './httpClient';
 
 export type Schemas = components['schemas'];
-
-export type ApiPath<Method extends HttpMethod> = PathsWithMethod<paths, Method>;
-
-type Operation<Method extends HttpMethod, Path extends keyof paths> = NonNullable<
-  paths[Path][Method]
->;
 
 type PathParameterName<Path> = Path extends `${string}{${infer Name}}${infer Rest}`
   ? Name | PathParameterName<Rest>
@@ -34,25 +27,57 @@ type BodyOption<Op> = Op extends { requestBody: { content: { 'multipart/form-dat
     ? { body: OperationRequestBodyContent<Op> }
     : { body?: OperationRequestBodyContent<Op> };
 
-/** The `path`, `query` and `body` of an operation. */
-export type RequestParameters<
-  Method extends HttpMethod,
-  Path extends keyof paths,
-> = PathOption<Path> & QueryOption<Operation<Method, Path>> & BodyOption<Operation<Method, Path>>;
-
-/** The query parameters of a GET operation. */
-export type QueryParameters<Path extends ApiPath<'get'>> = NonNullable<
-  QueryOption<Operation<'get', Path>> extends { query?: infer Query } ? Query : never
->;
-
-export type RequestBody<Method extends HttpMethod, Path extends ApiPath<Method>> = NonNullable<
-  OperationRequestBodyContent<Operation<Method, Path>>
->;
-
-export type ResponseBody<Method extends HttpMethod, Path extends keyof paths> =
-  ResponseObjectMap<Operation<Method, Path>> extends infer Responses extends Record<number, unknown>
+type OperationTypes<Path, Op> = {
+  parameters: PathOption<Path> & QueryOption<Op> & BodyOption<Op>;
+  query: NonNullable<QueryOption<Op> extends { query?: infer Query } ? Query : never>;
+  body: NonNullable<OperationRequestBodyContent<Op>>;
+  response: ResponseObjectMap<Op> extends infer Responses extends Record<number, unknown>
     ? SuccessResponse<Responses>
     : never;
+};
+
+/**
+ * The types of each operation, by method and path. Deriving them from generic parameters instead
+ * makes the compiler expand every operation at every call.
+ */
+type Operations = {
+  [Method in HttpMethod]: {
+    [Path in keyof paths as paths[Path][Method] extends object ? Path : never]: OperationTypes<
+      Path,
+      paths[Path][Method]
+    >;
+  };
+};
+
+export type ApiPath<Method extends HttpMethod> = keyof Operations[Method] & string;
+
+type Lookup<Method extends HttpMethod, Path, Part> = Operations[Method] extends infer ByPath
+  ? Path extends keyof ByPath
+    ? ByPath[Path][Part & keyof ByPath[Path]]
+    : never
+  : never;
+
+/** The `path`, `query` and `body` of an operation. */
+export type RequestParameters<Method extends HttpMethod, Path extends string> = Lookup<
+  Method,
+  Path,
+  'parameters'
+>;
+
+/** The query parameters of a GET operation. */
+export type QueryParameters<Path extends ApiPath<'get'>> = Lookup<'get', Path, 'query'>;
+
+export type RequestBody<Method extends HttpMethod, Path extends ApiPath<Method>> = Lookup<
+  Method,
+  Path,
+  'body'
+>;
+
+export type ResponseBody<Method extends HttpMethod, Path extends string> = Lookup<
+  Method,
+  Path,
+  'response'
+>;
 
 type RequestArguments<Options> = object extends Options ? [options?: Options] : [options: Options];
 

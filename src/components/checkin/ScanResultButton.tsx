@@ -32,7 +32,8 @@ export default function ScanResultButton({ label, icon, onPress, color, disabled
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

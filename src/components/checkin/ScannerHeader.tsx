@@ -55,7 +55,7 @@ export default function ScannerHeader({
         <AppText variant="title" align="center" maxFontSizeMultiplier={1.3}>
           {formatNumber(counts.checkedIn)}
           <AppText variant="title" color="textSecondary" style={styles.capacity}>
-            {` / ${formatNumber(capacity)}`}
+            {t('checkin.scanner.capacity', { capacity })}
           </AppText>
         </AppText>
         <AppText variant="small" align="center" numberOfLines={2}>

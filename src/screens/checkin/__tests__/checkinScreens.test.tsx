@@ -1,0 +1,140 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { LiveFigures } from '../../../api/checkin';
+import type { RootScreenProps } from '../../../navigation/types';
+import type { SyncedGuest } from '../../../offline/checkin/types';
+import type { PushMessage } from '../../../services/PushService';
+import type { QrCameraViewProps } from '../../../services/QrScanner';
+import { buildGuest, FakeCheckInServer } from '../../../testing/checkin/FakeCheckInServer';
+import { buildEvent } from '../../../testing/eventFixtures';
+import { FakeApi } from '../../../testing/FakeApi';
+import { createFakeServices } from '../../../testing/fakeServices';
+import { renderScreen } from '../../../testing/renderScreen';
+import CommandCenterScreen from '../CommandCenterScreen';
+import ScannerScreen from '../ScannerScreen';
+
+const route = { params: { eventId: 'event-1' } };
+
+function createApi(guests: SyncedGuest[], event = buildEvent()): FakeApi {
+  const server = new FakeCheckInServer(guests);
+  return new FakeApi()
+    .setBody('get', '/events/event-1', event)
+    .setResponder('get', '/events/event-1/guests/changes', async ({ query }) => ({
+      body: await server.fetchChanges('event-1', query.cursor as string | null),
+    }));
+}
+
+describe('the scanner', () => {
+  const CameraView = jest.fn((_props: QrCameraViewProps) => null);
+  const getCamera = () => CameraView.mock.lastCall?.[0];
+
+  function renderScanner(api: FakeApi) {
+    const services = createFakeServices();
+    services.qrScanner.CameraView = CameraView;
+    return renderScreen(<ScannerScreen {...({ route } as RootScreenProps<'Scanner'>)} />, {
+      api,
+      services,
+    });
+  }
+
+  async function openScanner(guests: SyncedGuest[]) {
+    await renderScanner(createApi(guests));
+    await screen.findByText('Guest list is up to date', {}, { timeout: 30_000 });
+  }
+
+  it('admits an unpaid ticket with "Payment due"', async () => {
+    await openScanner([buildGuest(0, { paymentDue: true })]);
+
+    await act(async () => getCamera()?.onCodeRead('token-0'));
+
+    expect(await screen.findByText('Checked in')).toBeOnTheScreen();
+    expect(screen.getByText('Payment due')).toBeOnTheScreen();
+  });
+
+  it('does not show green for a scan that could not be stored', async () => {
+    await openScanner([buildGuest(0)]);
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full.'));
+
+    await act(async () => getCamera()?.onCodeRead('token-0'));
+
+    expect(await screen.findByText('Scan not saved')).toBeOnTheScreen();
+  });
+
+  it('turns on the torch', async () => {
+    await openScanner([]);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Turn on the torch' }));
+
+    expect(getCamera()?.isTorchOn).toBe(true);
+  });
+
+  it('falls back to check-in by name when the camera fails', async () => {
+    await openScanner([buildGuest(0)]);
+
+    act(() => getCamera()?.onError?.(new Error('The camera is in use.')));
+
+    expect(await screen.findByRole('button', { name: 'Check in Guest 0' })).toBeOnTheScreen();
+  });
+
+  it('does not start the camera for a cancelled event', async () => {
+    await renderScanner(createApi([], buildEvent({ status: 'cancelled' })));
+
+    expect(await screen.findByText('This event is cancelled')).toBeOnTheScreen();
+    expect(CameraView).not.toHaveBeenCalled();
+  });
+});
+
+describe('the command center', () => {
+  const figures: LiveFigures = {
+    serverTime: '2027-01-11T06:05:00+00:00',
+    capacity: 100,
+    registeredCount: 80,
+    arrivedCount: 7,
+    arrivals: [{ startAt: '2027-01-11T05:45:00+00:00', arrivedCount: 7 }],
+    openTaskCount: 0,
+    overdueTaskCount: 0,
+    recentScans: [],
+    cancelledAdmissions: [],
+    scanners: [],
+  };
+  const pushService = {
+    register: jest.fn(async (_token: string) => undefined),
+    onMessage: jest.fn((_handler: (message: PushMessage) => void) => () => undefined),
+  };
+
+  async function openCommandCenter() {
+    const api = createApi([]).setBody('get', '/events/event-1/live', figures);
+    await renderScreen(
+      <CommandCenterScreen {...({ route } as RootScreenProps<'CommandCenter'>)} />,
+      { api, services: createFakeServices({ pushService }) },
+    );
+    await screen.findByText('73 still expected', {}, { timeout: 30_000 });
+    return api;
+  }
+
+  it("labels arrivals in the event's time zone", async () => {
+    await openCommandCenter();
+
+    expect(await screen.findByText('Peak 7 at 8:45')).toBeOnTheScreen();
+  });
+
+  it('refreshes on a push message', async () => {
+    const api = await openCommandCenter();
+    api.setBody('get', '/events/event-1/live', { ...figures, arrivedCount: 8 });
+
+    const handleMessage = pushService.onMessage.mock.lastCall?.[0];
+    await act(async () => handleMessage?.({ type: 'event_updated', eventId: 'event-1' }));
+
+    expect(await screen.findByText('72 still expected')).toBeOnTheScreen();
+  });
+
+  it('gives the server the push token that the phone registered', async () => {
+    const api = await openCommandCenter();
+
+    await waitFor(() => expect(api.getRequests('patch', '/me')).toHaveLength(1));
+    expect(api.getRequests('patch', '/me')[0]?.body).toEqual({
+      pushToken: pushService.register.mock.lastCall?.[0],
+    });
+  });
+});

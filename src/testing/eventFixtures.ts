@@ -15,6 +15,8 @@ export function buildEvent(overrides: Partial<ListedEvent> = {}): ListedEvent {
     clientId: null,
     client: null,
     registeredCount: 1704,
+    isInvitationOnly: false,
+    isDailyCheckIn: false,
     arrivedCount: 0,
     profit: '148250.00',
     ...overrides,

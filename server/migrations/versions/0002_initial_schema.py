@@ -460,6 +460,8 @@ def upgrade() -> None:
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("is_invitation_only", sa.Boolean(), nullable=False),
+        sa.Column("is_daily_check_in", sa.Boolean(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),

@@ -56,6 +56,8 @@ class Event(WorkspaceScoped, Base):
     end_at: Mapped[datetime]
     timezone: Mapped[str]
     capacity: Mapped[int]
+    is_invitation_only: Mapped[bool] = mapped_column(default=False)
+    is_daily_check_in: Mapped[bool] = mapped_column(default=False)
     status: Mapped[EventStatus] = mapped_column(default=EventStatus.DRAFT)
     status_changed_at: Mapped[datetime] = mapped_column(default=get_now)
     search_text: Mapped[str]

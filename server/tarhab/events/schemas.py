@@ -25,6 +25,8 @@ class EventFields:
     timezone = TimeZone()
     capacity = Count(1, MAX_GUEST_COUNT, required=True)
     client_id = fields.UUID(allow_none=True)
+    is_invitation_only = fields.Boolean()
+    is_daily_check_in = fields.Boolean()
 
 
 class EventCreateSchema(EventFields, CreateSchema):

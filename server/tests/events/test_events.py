@@ -108,3 +108,9 @@ def test_an_event_with_an_arrival_cannot_be_deleted(owner, event):
     with owner.open_session() as session:
         session.get_one(Event, UUID(event["id"])).arrived_count = 1
     assert owner.send("DELETE", f"/events/{event['id']}").json["code"] == "event_has_history"
+
+
+@pytest.mark.parametrize("option", ["isInvitationOnly", "isDailyCheckIn"])
+def test_an_option_is_off_until_it_is_switched_on(owner, event, option):
+    changed = owner.patch(f"/events/{event['id']}", {option: True})
+    assert (event[option], changed[option]) == (False, True)

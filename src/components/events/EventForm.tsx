@@ -12,8 +12,10 @@ import {
   FormScreen,
   FormSelectField,
   FormSuggestionField,
+  FormSwitchField,
   FormTextField,
 } from '../form';
+import { hasSeveralCheckInDays } from './eventDays';
 import {
   eventFormSchema,
   getEndForStart,
@@ -103,6 +105,20 @@ export default function EventForm({ title, submitLabel, defaultValues, onSubmit 
         kind="client"
         label={t('events.form.client')}
       />
+      <FormSwitchField
+        control={control}
+        name="isInvitationOnly"
+        label={t('events.form.invitation_only')}
+        hint={t('events.form.invitation_only_hint')}
+      />
+      {hasSeveralCheckInDays({ startAt, endAt, timezone }) && (
+        <FormSwitchField
+          control={control}
+          name="isDailyCheckIn"
+          label={t('events.form.daily_check_in')}
+          hint={t('events.form.daily_check_in_hint')}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import type { Event } from '../../api/events';
 import { i18n } from '../../locales';
 import { toIsoDate, toIsoInstant, toIsoTime } from '../../utils/dates';
 import { optionalText, requiredInteger, requiredText } from '../form';
+import { hasSeveralCheckInDays } from './eventDays';
 import { EVENT_TYPES } from './eventOptions';
 
 const MAX_CAPACITY = 100_000;
@@ -20,19 +21,34 @@ export const eventFormSchema = z
     timezone: requiredText(),
     capacity: requiredInteger({ max: MAX_CAPACITY }),
     clientId: optionalText(),
+    isInvitationOnly: z.boolean(),
+    isDailyCheckIn: z.boolean(),
   })
   .refine(({ startAt, endAt }) => !startAt || !endAt || parseISO(endAt) > parseISO(startAt), {
     path: ['endAt'],
     error: () => i18n.t('events.form.end_before_start'),
-  });
+  })
+  .transform((values) => ({
+    ...values,
+    isDailyCheckIn: values.isDailyCheckIn && hasSeveralCheckInDays(values),
+  }));
 
 export type EventFormValues = z.input<typeof eventFormSchema>;
 export type EventFormOutput = z.output<typeof eventFormSchema>;
 
 export function toEventFormValues(event: Event): EventFormValues {
-  const { name, type, venue, startAt, endAt, timezone } = event;
-  const capacity = String(event.capacity);
-  return { name, type, venue, startAt, endAt, timezone, capacity, clientId: event.clientId ?? '' };
+  return {
+    name: event.name,
+    type: event.type,
+    venue: event.venue,
+    startAt: event.startAt,
+    endAt: event.endAt,
+    timezone: event.timezone,
+    capacity: String(event.capacity),
+    clientId: event.clientId ?? '',
+    isInvitationOnly: event.isInvitationOnly,
+    isDailyCheckIn: event.isDailyCheckIn,
+  };
 }
 
 /** Returns the end that keeps the event's duration when its start moves to `startAt`. */

@@ -43,6 +43,8 @@ export default function EventFormScreen({ navigation, route }: RootScreenProps<'
           timezone,
           capacity: '',
           clientId,
+          isInvitationOnly: false,
+          isDailyCheckIn: false,
         }}
         onSubmit={saveNewEvent}
       />

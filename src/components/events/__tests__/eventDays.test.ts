@@ -1,4 +1,4 @@
-import { getEventDayPosition, groupEventsByDay } from '../eventDays';
+import { getEventDayPosition, groupEventsByDay, hasSeveralCheckInDays } from '../eventDays';
 
 function buildSchedule(startAt: string, endAt: string) {
   return { startAt, endAt, timezone: 'Asia/Riyadh' };
@@ -30,5 +30,17 @@ describe('getEventDayPosition', () => {
     const event = buildSchedule('2027-03-10T05:00:00Z', '2027-03-12T14:00:00Z');
     const position = getEventDayPosition(event, Date.parse('2027-03-10T21:00:00Z'));
     expect(position).toEqual({ dayNumber: 2, dayCount: 3 });
+  });
+});
+
+describe('hasSeveralCheckInDays', () => {
+  const evening = { startAt: '2027-03-10T20:00:00+03:00', timezone: 'Asia/Riyadh' };
+
+  it('is false for an evening that ends by 04:00', () => {
+    expect(hasSeveralCheckInDays({ ...evening, endAt: '2027-03-11T04:00:00+03:00' })).toBe(false);
+  });
+
+  it('is true for an event that continues after 04:00', () => {
+    expect(hasSeveralCheckInDays({ ...evening, endAt: '2027-03-11T04:30:00+03:00' })).toBe(true);
   });
 });

@@ -31,6 +31,9 @@ class NewGuest:
     phone: str | None = None
     company: str | None = None
     contact_id: UUID | None = None
+    note: str | None = None
+    is_vip: bool = False
+    companion_allowance: int = 0
     answers: JsonObject = field(default_factory=dict)
     id: UUID = field(default_factory=uuid4)
 
@@ -54,6 +57,8 @@ def add_guests(event: Event, guests: Sequence[NewGuest]) -> None:
         "created_at": get_now().isoformat(),
         "status": GuestStatus.REGISTERED.value,
         "badge_printed": False,
+        "is_walk_in": False,
+        "is_over_capacity": False,
         "revision": advance_guest_revision(event),
     }
     db.session.flush()
@@ -71,6 +76,9 @@ def _build_guest_columns(guest: NewGuest) -> dict[str, Any]:
         "email": guest.email,
         "phone": guest.phone,
         "company": guest.company,
+        "note": guest.note,
+        "is_vip": guest.is_vip,
+        "companion_allowance": guest.companion_allowance,
         "answers": json.dumps(guest.answers, ensure_ascii=False) if guest.answers else "{}",
         "qr_token": generate_token(),
         "ticket_token": generate_token(),

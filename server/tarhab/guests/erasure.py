@@ -26,6 +26,9 @@ def erase_guest(guest_id: UUID) -> None:
     guest.name = guest.search_text = ""
     guest.email = guest.phone = guest.company = guest.contact_id = guest.language = None
     guest.checked_in_at = guest.checked_in_by = guest.checked_in_device_name = None
+    guest.note = guest.rsvp_status = guest.host_guest_id = None
+    guest.is_vip = False
+    guest.companion_allowance = 0
     guest.answers = {}
     guest.qr_token, guest.ticket_token = generate_token(), generate_token()
     guest.status = GuestStatus.CANCELLED

@@ -12,11 +12,19 @@ from tarhab.core.search import build_search_index
 from tarhab.core.tenancy import WorkspaceScoped, build_reference
 
 MAX_NAME_LENGTH = 120
+MAX_NOTE_LENGTH = 120
+MAX_COMPANION_ALLOWANCE = 10
 
 
 class GuestStatus(StrEnum):
     REGISTERED = "registered"
     CANCELLED = "cancelled"
+
+
+class RsvpStatus(StrEnum):
+    PENDING = "pending"
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
 
 
 def generate_token() -> str:
@@ -30,10 +38,12 @@ class Guest(WorkspaceScoped, Base):
         build_reference("event_id", "events", "CASCADE"),
         build_reference("ticket_type_id", "ticket_types"),
         build_reference("contact_id", "contacts", "SET NULL"),
+        build_reference("host_guest_id", "guests", "CASCADE"),
         Index(None, "event_id", "revision", "id"),
         Index(None, "event_id", "search_text", "id"),
         Index(None, "event_id", "email", postgresql_where=column("email").is_not(None)),
         Index(None, "contact_id", postgresql_where=column("contact_id").is_not(None)),
+        Index(None, "host_guest_id", postgresql_where=column("host_guest_id").is_not(None)),
         build_search_index(__tablename__),
     )
 
@@ -50,6 +60,17 @@ class Guest(WorkspaceScoped, Base):
     # Form field id to text, or to a boolean for a checkbox.
     answers: Mapped[JsonObject] = mapped_column(default=dict)
     status: Mapped[GuestStatus] = mapped_column(default=GuestStatus.REGISTERED)
+    # None unless the guest was invited. A declined guest's `status` is cancelled.
+    rsvp_status: Mapped[RsvpStatus | None]
+    companion_allowance: Mapped[int] = mapped_column(default=0)
+    # Set on a companion: the invitee who named them.
+    host_guest_id: Mapped[UUID | None]
+    is_vip: Mapped[bool] = mapped_column(default=False)
+    # A table or a note for the team at the door. The guest never sees it.
+    note: Mapped[str | None]
+    is_walk_in: Mapped[bool] = mapped_column(default=False)
+    # Set on a walk-in who was admitted when no seat was free.
+    is_over_capacity: Mapped[bool] = mapped_column(default=False)
     qr_token: Mapped[str] = mapped_column(unique=True, default=generate_token)
     # Opens the ticket page. It differs from `qr_token`, so a photographed badge opens nothing.
     ticket_token: Mapped[str] = mapped_column(unique=True, default=generate_token)

@@ -13,7 +13,13 @@ from tarhab.events.models import Event
 from tarhab.guests.company import find_company_answer
 from tarhab.guests.models import Guest, GuestStatus
 from tarhab.guests.revisions import advance_guest_revision
-from tarhab.guests.seats import get_ticket_type, release_seat, reserve_seats, transfer_seat
+from tarhab.guests.seats import (
+    force_seat,
+    get_ticket_type,
+    release_seat,
+    reserve_seats,
+    transfer_seat,
+)
 
 
 def get_guest(guest_id: UUID) -> Guest:
@@ -35,14 +41,18 @@ def lock_guest(guest_id: UUID) -> tuple[Event, Guest]:
     return event, guest
 
 
-def add_guest(event: Event, values: Values) -> Guest:
+def add_guest(event: Event, values: Values, *, allow_over_capacity: bool = False) -> Guest:
     """Register a guest of the locked `event` from validated `values`; only `name` is required.
 
-    Raises `RuleError` with the code `sold_out`, `event_full` or `event_cancelled`.
+    Raises `RuleError` with the code `sold_out`, `event_full` or `event_cancelled`. With
+    `allow_over_capacity` it raises none of them, and sets `is_over_capacity` if no seat is free.
     """
     ticket_type = get_ticket_type(event, values.get("ticket_type_id"))
-    reserve_seats(event, ticket_type)
     guest = Guest(event_id=event.id, payment_due=ticket_type.price > 0)
+    if allow_over_capacity:
+        guest.is_over_capacity = force_seat(event, ticket_type)
+    else:
+        reserve_seats(event, ticket_type)
     _apply_values(event, guest, {**values, "ticket_type_id": ticket_type.id})
     return insert_record(guest)
 

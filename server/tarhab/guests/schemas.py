@@ -9,7 +9,12 @@ from tarhab.core.schemas import (
     PatchSchema,
     SearchQuerySchema,
 )
-from tarhab.guests.models import MAX_NAME_LENGTH, GuestStatus
+from tarhab.guests.models import (
+    MAX_NAME_LENGTH,
+    MAX_NOTE_LENGTH,
+    GuestStatus,
+    RsvpStatus,
+)
 from tarhab.guests.queries import GuestFilter
 
 _MAX_BATCH_SIZE = 500
@@ -20,6 +25,8 @@ class GuestFields:
     email = Email(allow_none=True)
     phone = Phone(allow_none=True)
     company = Text(MAX_NAME_LENGTH, allow_none=True)
+    note = Text(MAX_NOTE_LENGTH, allow_none=True)
+    is_vip = fields.Boolean()
     ticket_type_id = fields.UUID()
     answers = fields.Dict(
         fields.String(),
@@ -55,6 +62,10 @@ class GuestSchema(GuestFields, OutputSchema):
     event_id = fields.UUID()
     contact_id = fields.UUID(allow_none=True)
     status = Choice(GuestStatus)
+    rsvp_status = Choice(RsvpStatus, allow_none=True)
+    host_guest_id = fields.UUID(allow_none=True)
+    is_walk_in = fields.Boolean()
+    is_over_capacity = fields.Boolean()
     qr_token = fields.String()
     payment_due = fields.Boolean()
     checked_in_at = fields.AwareDateTime(allow_none=True)

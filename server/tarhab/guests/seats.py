@@ -77,6 +77,13 @@ def reserve_seats(event: Event, ticket_type: TicketType, count: int = 1) -> None
     event.registered_count += count
 
 
+def force_seat(event: Event, ticket_type: TicketType) -> bool:
+    """Count one more registered guest whatever the limits. Return whether one is now exceeded."""
+    ticket_type.sold += 1
+    event.registered_count += 1
+    return ticket_type.sold > ticket_type.quantity or event.registered_count > event.capacity
+
+
 def release_seat(event: Event, ticket_type: TicketType) -> None:
     ticket_type.sold -= 1
     event.registered_count -= 1

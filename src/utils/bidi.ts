@@ -16,3 +16,14 @@ export function isolateText(text: string): string {
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
   return parts.flatMap((part) => (part ? [isolateText(part)] : [])).join(' · ');
 }
+
+const ARABIC_LETTER = /[\u0621-\u064a]/;
+const LATIN_LETTER = /[a-z]/i;
+const ISOLATE_START = /[\u2066-\u2068]/;
+
+/** The direction of text in a single script. Null for mixed text, digits and isolated parts. */
+export function getTextDirection(text: string): 'ltr' | 'rtl' | null {
+  const hasArabic = ARABIC_LETTER.test(text);
+  if (ISOLATE_START.test(text) || hasArabic === LATIN_LETTER.test(text)) return null;
+  return hasArabic ? 'rtl' : 'ltr';
+}

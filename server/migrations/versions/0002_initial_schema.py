@@ -918,6 +918,13 @@ def upgrade() -> None:
             "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
         sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("rsvp_status", sa.String(length=32), nullable=True),
+        sa.Column("companion_allowance", sa.Integer(), nullable=False),
+        sa.Column("host_guest_id", sa.Uuid(), nullable=True),
+        sa.Column("is_vip", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("is_walk_in", sa.Boolean(), nullable=False),
+        sa.Column("is_over_capacity", sa.Boolean(), nullable=False),
         sa.Column("qr_token", sa.Text(), nullable=False),
         sa.Column("ticket_token", sa.Text(), nullable=False),
         sa.Column("payment_due", sa.Boolean(), nullable=False),
@@ -939,6 +946,12 @@ def upgrade() -> None:
             ["workspace_id", "event_id"],
             ["events.workspace_id", "events.id"],
             name=op.f("fk_guests_workspace_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "host_guest_id"],
+            ["guests.workspace_id", "guests.id"],
+            name=op.f("fk_guests_workspace_id_host_guest_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
@@ -982,6 +995,13 @@ def upgrade() -> None:
         "guests",
         ["event_id", "search_text", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_guests_host_guest_id"),
+        "guests",
+        ["host_guest_id"],
+        unique=False,
+        postgresql_where=sa.text("host_guest_id IS NOT NULL"),
     )
     op.create_index(
         "ix_guests_search_text",

@@ -7,6 +7,7 @@ from sqlalchemy import delete, func, select, update
 
 from tarhab.accounts.models import User
 from tarhab.accounts.sessions import list_memberships
+from tarhab.approvals.operations import release_items_without_approver
 from tarhab.core.database import db
 from tarhab.core.errors import ForbiddenError, InvalidInputError, NotFoundError, RuleError
 from tarhab.core.idempotency import StoredResponse
@@ -51,6 +52,7 @@ def change_role(member_id: UUID, role: Role) -> Member:
     if role != Role.OWNER:
         _get_other_owner(member)
     member.role = role
+    release_items_without_approver()
     return member
 
 
@@ -77,6 +79,7 @@ def remove_member(member_id: UUID, assignee_id: UUID | None = None) -> Member:
     db.session.execute(delete(StoredResponse).filter_by(user_id=member.user_id))
     member.former_user_id, member.user_id = member.user_id, None
     member.push_token = None
+    release_items_without_approver()
     return member
 
 

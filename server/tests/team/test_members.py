@@ -1,6 +1,7 @@
 import pytest
 
 from tests.events.factories import create_event
+from tests.expenses.factories import create_expense
 from tests.support.api import Api, add_member
 from tests.support.concurrency import run_concurrently
 
@@ -85,3 +86,11 @@ def test_transferring_ownership_swaps_the_roles(owner, manager):
     owner.post(path, {"memberId": manager.member_id})
 
     assert [api.get("/me")["member"]["role"] for api in (owner, manager)] == ["manager", "owner"]
+
+
+def test_an_item_is_approved_when_its_only_approver_is_removed(owner, manager):
+    expense = create_expense(owner)
+
+    owner.delete(f"/members/{manager.member_id}")
+
+    assert owner.get(f"/expenses/{expense['id']}")["status"] == "approved"

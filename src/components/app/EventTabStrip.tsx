@@ -1,11 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
-import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, fontFamilies, sizes, spacing } from '../../theme';
 import { AppText, Touchable } from '../ui';
+import { useScrollStrip } from '../ui/useScrollStrip';
 import OverflowCue from './OverflowCue';
 import { selectTab } from './selectTab';
 
@@ -14,44 +13,21 @@ const OVERFLOW_TOLERANCE = spacing.lg;
 /** The tabs of Event home as a scrolling strip that keeps the open tab in view. */
 export default function EventTabStrip({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles();
-  const { isRtl } = useServices().layoutDirection;
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
+  const { scrollViewRef, scrollViewProps, contentStyle, measureItem, maxOffset, isRtl } =
+    useScrollStrip(state.routes[state.index]?.key ?? '');
   const [scrollOffset, setScrollOffset] = useState(0);
-
-  const maxOffset = Math.max(0, contentWidth - viewportWidth);
-  const focusedCenter = tabCenters[state.routes[state.index]?.key ?? ''];
   const startOverflow = isRtl ? maxOffset - scrollOffset : scrollOffset;
-
-  const hasScrolledRef = useRef(false);
-  useEffect(() => {
-    if (focusedCenter !== undefined && viewportWidth > 0 && maxOffset > 0) {
-      scrollViewRef.current?.scrollTo({
-        x: Math.min(maxOffset, Math.max(0, focusedCenter - viewportWidth / 2)),
-        animated: hasScrolledRef.current && !isMotionReduced,
-      });
-      hasScrolledRef.current = true;
-    }
-  }, [focusedCenter, viewportWidth, maxOffset, isMotionReduced]);
 
   return (
     <View style={styles.strip}>
       <View style={styles.viewport}>
-        {/* Platforms disagree on right-to-left scroll offsets, so the view stays left-to-right. */}
         <ScrollView
           ref={scrollViewRef}
+          {...scrollViewProps}
           role="tablist"
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={{ direction: 'ltr' }}
-          contentContainerStyle={[styles.tabs, isRtl && styles.reversedTabs]}
+          contentContainerStyle={[contentStyle, styles.tabs]}
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
-          onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-          onContentSizeChange={setContentWidth}
         >
           {state.routes.map((route, index) => {
             const isFocused = index === state.index;
@@ -61,12 +37,7 @@ export default function EventTabStrip({ state, descriptors, navigation }: Bottom
                 role="tab"
                 aria-selected={isFocused}
                 onPress={() => selectTab(navigation, route)}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setTabCenters((centers) => ({
-                    ...centers,
-                    [route.key]: layout.x + layout.width / 2,
-                  }))
-                }
+                onLayout={(event) => measureItem(route.key, event)}
                 style={styles.tab}
               >
                 <AppText
@@ -92,8 +63,7 @@ const TAB_PADDING = 10;
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { borderBottomWidth: 1, borderBottomColor: colors.border },
   viewport: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
-  tabs: { flexGrow: 1, paddingHorizontal: spacing.lg - TAB_PADDING },
-  reversedTabs: { flexDirection: 'row-reverse' },
+  tabs: { paddingHorizontal: spacing.lg - TAB_PADDING },
   tab: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: TAB_PADDING },
   label: { fontFamily: fontFamilies.medium },
   focusedLabel: { fontFamily: fontFamilies.semibold },

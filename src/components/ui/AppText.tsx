@@ -2,6 +2,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import { typography, useTheme, type ColorName, type TextVariant } from '../../theme';
+import { getTextDirection } from '../../utils/bidi';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -23,6 +24,10 @@ export default function AppText({
     center: 'center',
     end: textAlignStart === 'left' ? 'right' : 'left',
   } as const;
+  // A name in the other script would otherwise be truncated at its beginning.
+  const { numberOfLines, children } = textProps;
+  const truncatedDirection =
+    numberOfLines && typeof children === 'string' ? getTextDirection(children) : null;
   // Truncated text is clipped to its box, and the dots of a final Arabic yeh fall below the line.
   const descenderOverflow = Math.round(typography[variant].fontSize / 4);
 
@@ -35,9 +40,9 @@ export default function AppText({
         {
           color: colors[color],
           textAlign: alignments[align],
-          writingDirection: isRtl ? 'rtl' : 'ltr',
+          writingDirection: truncatedDirection ?? (isRtl ? 'rtl' : 'ltr'),
         },
-        !!textProps.numberOfLines && {
+        !!numberOfLines && {
           paddingBottom: descenderOverflow,
           marginBottom: -descenderOverflow,
         },

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import Chip, { CHIP_TOUCH_PADDING } from './Chip';
 import type { IconName } from './Icon';
+import { useScrollStrip } from './useScrollStrip';
 
 type Props<Value extends string> = {
   /** The accessible name of the group. */
@@ -19,24 +20,32 @@ export default function FilterChips<Value extends string>({
   value,
   onChange,
 }: Props<Value>) {
+  const { scrollViewRef, scrollViewProps, contentStyle, measureItem, isRtl } =
+    useScrollStrip(value);
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.strip}>
       <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
+        ref={scrollViewRef}
+        {...scrollViewProps}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[contentStyle, styles.content]}
       >
         {options.map((option) => (
-          <Chip
+          <View
             key={option.value}
-            role="radio"
-            label={option.label}
-            count={option.count}
-            icon={option.icon}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
+            style={{ direction: isRtl ? 'rtl' : 'ltr' }}
+            onLayout={(event) => measureItem(option.value, event)}
+          >
+            <Chip
+              role="radio"
+              label={option.label}
+              count={option.count}
+              icon={option.icon}
+              selected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
         ))}
       </ScrollView>
     </View>
@@ -45,5 +54,5 @@ export default function FilterChips<Value extends string>({
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.lg, marginVertical: -CHIP_TOUCH_PADDING },
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

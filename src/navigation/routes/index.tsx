@@ -9,8 +9,6 @@ import { invoicesRoutes, type InvoicesParamList } from './invoicesRoutes';
 import { messagesRoutes, type MessagesParamList } from './messagesRoutes';
 import { micrositeRoutes, type MicrositeParamList } from './micrositeRoutes';
 import { quotationsRoutes, type QuotationsParamList } from './quotationsRoutes';
-import { registrationRoutes, type RegistrationParamList } from './registrationRoutes';
-import { reportsRoutes, type ReportsParamList } from './reportsRoutes';
 import { settingsRoutes, type SettingsParamList } from './settingsRoutes';
 import { syncRoutes, type SyncParamList } from './syncRoutes';
 import { tasksRoutes, type TasksParamList } from './tasksRoutes';
@@ -27,8 +25,6 @@ export type FeatureParamList = BadgesParamList &
   MessagesParamList &
   MicrositeParamList &
   QuotationsParamList &
-  RegistrationParamList &
-  ReportsParamList &
   SettingsParamList &
   SyncParamList &
   TasksParamList &
@@ -48,8 +44,6 @@ export const featureRoutes = (
     {messagesRoutes}
     {micrositeRoutes}
     {quotationsRoutes}
-    {registrationRoutes}
-    {reportsRoutes}
     {settingsRoutes}
     {syncRoutes}
     {tasksRoutes}

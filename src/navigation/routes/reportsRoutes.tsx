@@ -1,5 +1,0 @@
-import { RootStack } from '../RootStack';
-
-export type ReportsParamList = Record<never, never>;
-
-export const reportsRoutes = <RootStack.Group>{null}</RootStack.Group>;

@@ -36,6 +36,7 @@ def seed_records(agency: Agency) -> None:
                 "venue": venue,
                 "client_id": agency.contacts[client].id,
                 "capacity": capacity,
+                "is_invitation_only": event_type == EventType.WEDDING,
                 "start_at": build_local_time(*start),
                 "end_at": build_local_time(*end),
                 "created_at": build_local_time(min(start[0], 0) - 30, 10),

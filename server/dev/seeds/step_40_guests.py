@@ -13,16 +13,18 @@ from tarhab.core.search import normalize_search_text
 from tarhab.events.models import Event
 from tarhab.guests.bulk import NewGuest, add_guests
 from tarhab.guests.company import is_company_field
-from tarhab.guests.models import Guest
+from tarhab.guests.invitations import record_rsvp
+from tarhab.guests.models import Guest, RsvpStatus
 from tarhab.guests.operations import cancel_guest
 from tarhab.guests.seats import list_ticket_types
 from tarhab.registration.models import FormField, FormFieldKind
 
 # Event: guest count, and the share of names in Arabic script.
 _GUEST_LISTS = {
-    "summit": (340, 0.35), "wedding": (126, 1.0), "expo": (118, 0.4), "gala": (64, 0.5),
+    "summit": (340, 0.35), "wedding": (112, 1.0), "expo": (118, 0.4), "gala": (64, 0.5),
 }  # fmt: skip
 _GUESTS_PER_CANCELLATION = 30
+_RSVP_WEIGHTS = {RsvpStatus.ACCEPTED: 55, RsvpStatus.PENDING: 33, RsvpStatus.DECLINED: 12}
 
 _GIVEN_NAMES = {
     "Abdullah": "عبدالله", "Amal": "أمل", "Faisal": "فيصل", "Hessa": "حصة", "Khalid": "خالد",
@@ -59,13 +61,31 @@ def seed_records(agency: Agency) -> None:
     for key, (guest_count, arabic_share) in _GUEST_LISTS.items():
         event = agency.events[key]
         guests = _build_guests(random, event, guest_count, arabic_share)
-        add_guests(event, guests)
+        if event.is_invitation_only:
+            _invite_guests(random, event, guests)
+        else:
+            add_guests(event, guests)
+            for guest in guests[1::_GUESTS_PER_CANCELLATION]:
+                cancel_guest(guest.id)
         registered_at = min(event.start_at, get_now()) - timedelta(days=9, minutes=23)
         db.session.execute(
             update(Guest).where(Guest.event_id == event.id).values(created_at=registered_at)
         )
-        for guest in guests[1::_GUESTS_PER_CANCELLATION]:
-            cancel_guest(guest.id)
+
+
+def _invite_guests(random: Random, event: Event, guests: list[NewGuest]) -> None:
+    for guest in guests:
+        guest.is_vip = random.random() < 0.12
+        guest.note = f"طاولة {1 if guest.is_vip else random.randint(2, 20)}"
+        guest.companion_allowance = random.choice([0, 1, 1, 2, 3])
+    add_guests(event, guests)
+    for guest in guests:
+        [status] = random.choices(list(_RSVP_WEIGHTS), list(_RSVP_WEIGHTS.values()))
+        companion_count = random.randint(0, guest.companion_allowance)
+        given_names = random.sample(list(_GIVEN_NAMES.values()), companion_count)
+        family_name = guest.name.split()[-1]
+        if status != RsvpStatus.PENDING:
+            record_rsvp(guest.id, status, [f"{name} {family_name}" for name in given_names])
 
 
 def _build_guests(random: Random, event: Event, count: int, arabic_share: float) -> list[NewGuest]:

@@ -33,6 +33,13 @@ def build_templates(public_url: str) -> list[JsonObject]:
             category="MARKETING",
         ),
         _build_template(
+            "wedding_invitation",
+            "en",
+            "Dear {{guest_name}},\nWe would be delighted to have you with us at {{event_name}}. "
+            "Please accept or decline on your personal page:\n{{qr_link}}\nThank you.",
+            category="MARKETING",
+        ),
+        _build_template(
             "thank_you",
             "en",
             "Thank you for joining {{2}}, {{1}}. We hope to see you again.",

@@ -932,6 +932,8 @@ def upgrade() -> None:
         sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("checked_in_by", sa.Uuid(), nullable=True),
+        sa.Column("last_checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_checked_in_by", sa.Uuid(), nullable=True),
         sa.Column("checked_in_device_name", sa.Text(), nullable=True),
         sa.Column("badge_printed", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
@@ -1002,6 +1004,13 @@ def upgrade() -> None:
         ["host_guest_id"],
         unique=False,
         postgresql_where=sa.text("host_guest_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_guests_over_capacity",
+        "guests",
+        ["event_id"],
+        unique=False,
+        postgresql_where=sa.text("is_over_capacity"),
     )
     op.create_index(
         "ix_guests_search_text",

@@ -20,6 +20,9 @@ class ColumnTarget(StrEnum):
     PHONE = "phone"
     COMPANY = "company"
     TICKET_TYPE = "ticket_type"
+    NOTE = "note"
+    VIP = "vip"
+    COMPANION_ALLOWANCE = "companion_allowance"
     STATUS = "status"
     IGNORE = "ignore"
 
@@ -58,8 +61,27 @@ _HEADERS = {
     ColumnTarget.TICKET_TYPE: (
         "ticket type, ticket name, ticket, product, نوع التذكرة, فئة التذكرة, التذكرة, المنتج"
     ),
+    # Not "Notes", under which a contacts export has long private text.
+    ColumnTarget.NOTE: (
+        "table or note, table, table number, table no, table name, seating, note,"
+        " الطاولة أو ملاحظة, الطاولة, رقم الطاولة, طاولة, ملاحظة"
+    ),
+    ColumnTarget.VIP: "vip, is vip, vip guest, كبار الضيوف, كبار الشخصيات, شخصية مهمة",
+    ColumnTarget.COMPANION_ALLOWANCE: (
+        "companions allowed, companion allowance, allowance, companions, number of companions,"
+        " plus ones, plus one, additional guests, المرافقون المسموح بهم, عدد المرافقين,"
+        " المرافقون, المرافقين, مرافقين"
+    ),
     ColumnTarget.STATUS: "approval status, attendee status, status, rsvp, حالة التسجيل, الحالة",
 }
+# A form field whose label is the column's header takes the column from these.
+_WEAK_TARGETS = (
+    ColumnTarget.IGNORE,
+    ColumnTarget.COMPANY,
+    ColumnTarget.NOTE,
+    ColumnTarget.VIP,
+    ColumnTarget.COMPANION_ALLOWANCE,
+)
 _NAME_PARTS = (ColumnTarget.FIRST_NAME, ColumnTarget.MIDDLE_NAME, ColumnTarget.LAST_NAME)
 _MAX_HEADER_LENGTH = 300
 _PART_SEPARATOR = re.compile(r"[(\[/\n]| - |(?<=[A-Za-z]) (?=[\u0621-\u064a])")
@@ -99,8 +121,7 @@ def suggest_targets(header: Sequence[str], form_fields: Sequence[FormField]) -> 
     for field in form_fields:
         label_keys = {build_label_key(label) for label in field.label.values() if label} - {""}
         for index, cell in enumerate(header):
-            is_free = targets[index] in (ColumnTarget.IGNORE, ColumnTarget.COMPANY)
-            if is_free and build_label_key(cell) in label_keys:
+            if targets[index] in _WEAK_TARGETS and build_label_key(cell) in label_keys:
                 targets[index] = str(field.id)
                 break
     return targets

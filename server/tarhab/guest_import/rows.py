@@ -10,7 +10,7 @@ from flask_babel import gettext as _
 from marshmallow import ValidationError
 
 from tarhab.core.digits import convert_to_ascii_digits
-from tarhab.core.fields import Email, Text
+from tarhab.core.fields import Count, Email, Text
 from tarhab.guest_import.cells import (
     clean_cell,
     extract_email,
@@ -21,7 +21,12 @@ from tarhab.guest_import.columns import ColumnTarget, build_label_key
 from tarhab.guest_import.tables import Table
 from tarhab.guests.bulk import NewGuest
 from tarhab.guests.company import is_company_field
-from tarhab.guests.models import MAX_NAME_LENGTH
+from tarhab.guests.models import (
+    MAX_COMPANION_ALLOWANCE,
+    MAX_NAME_LENGTH,
+    MAX_NOTE_LENGTH,
+    RsvpStatus,
+)
 from tarhab.registration.answers import parse_answer
 from tarhab.registration.models import FormField, FormFieldKind, TicketType
 
@@ -53,6 +58,9 @@ _ABSENT_STATUSES = _build_keys(
     "cancelled, canceled, declined, not attending, not going, no, refunded, expired, deleted,"
     " rejected, ملغى, ملغاة, ملغي, ألغيت, اعتذر, اعتذرت, معتذر, معتذرة, لن يحضر, لا, مرفوض"
 )
+_ACCEPTED_STATUSES = _build_keys(
+    "accepted, confirmed, attending, going, yes, مؤكد, مؤكدة, أكد, أكدت, سيحضر, ستحضر, نعم"
+)
 # Under "Status", a wedding list's "Invited" is a guest. Under "Approval status" it is not yet one.
 _APPROVAL_HEADER = build_label_key("approval status")
 _UNAPPROVED_STATUSES = _build_keys("invited, pending approval, waitlist")
@@ -76,6 +84,8 @@ _NAME_TARGETS = (
     ColumnTarget.LAST_NAME,
 )
 _SHORT_TEXT = Text(MAX_NAME_LENGTH)
+_NOTE = Text(MAX_NOTE_LENGTH)
+_ALLOWANCE = Count(0, MAX_COMPANION_ALLOWANCE, strict=False)
 _EMAIL = Email()
 
 # Ticket types, statuses and options repeat in nearly every row.
@@ -110,7 +120,7 @@ class RowReader:
         self._value_columns = [
             (index, target)
             for index, target in enumerate(targets)
-            if target not in (*_NAME_TARGETS, ColumnTarget.STATUS, ColumnTarget.IGNORE)
+            if target not in (*_NAME_TARGETS, ColumnTarget.IGNORE)
         ]
 
     def read_row(self, line: int, cells: list[str]) -> ImportRow:
@@ -159,6 +169,15 @@ class RowReader:
                 guest.phone = parse_phone_cell(text, self._country)
             case ColumnTarget.COMPANY:
                 guest.company = _SHORT_TEXT.deserialize(text)
+            case ColumnTarget.NOTE:
+                guest.note = _NOTE.deserialize(_label_table_number(text))
+            case ColumnTarget.VIP:
+                guest.is_vip = text.lower() == "vip" or _parse_boolean(text)
+            case ColumnTarget.COMPANION_ALLOWANCE:
+                guest.companion_allowance = _parse_allowance(text)
+            case ColumnTarget.STATUS:
+                if _get_label_key(text) in _ACCEPTED_STATUSES:
+                    guest.rsvp_status = RsvpStatus.ACCEPTED
             case ColumnTarget.TICKET_TYPE:
                 if _get_label_key(text) not in self._ticket_type_ids:
                     raise ValidationError(
@@ -183,12 +202,30 @@ class RowReader:
                 options = (option for option in field.options if _get_label_key(option) == key)
                 return next(options, text) if key else text
             case FormFieldKind.CHECKBOX:
-                is_checked = _CHECKBOX_VALUES.get(convert_to_ascii_digits(text.lower()))
-                if is_checked is None:
-                    raise ValidationError(_("Write yes or no."))
-                return is_checked
+                return _parse_boolean(text)
             case _:
                 return text
+
+
+def _parse_boolean(text: str) -> bool:
+    is_checked = _CHECKBOX_VALUES.get(convert_to_ascii_digits(text.lower()))
+    if is_checked is None:
+        raise ValidationError(_("Write yes or no."))
+    return is_checked
+
+
+def _parse_allowance(text: str) -> int:
+    """Read `2` and `+2`, and the yes or no of a "Plus one" column."""
+    if text.lower() in _CHECKBOX_VALUES:
+        return int(_parse_boolean(text))
+    return _ALLOWANCE.deserialize(convert_to_ascii_digits(text))
+
+
+def _label_table_number(text: str) -> str:
+    """A bare number would mean nothing on the scan result."""
+    if not text.isdecimal():
+        return text
+    return str(_("Table %(number)s", number=convert_to_ascii_digits(text)))
 
 
 def _require_valid_name(name: str) -> None:

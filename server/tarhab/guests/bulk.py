@@ -13,7 +13,7 @@ from uuid import UUID, uuid4
 from tarhab.core.clock import get_now
 from tarhab.core.database import JsonObject, db
 from tarhab.events.models import Event
-from tarhab.guests.models import Guest, GuestStatus, generate_token
+from tarhab.guests.models import Guest, GuestStatus, RsvpStatus, generate_token
 from tarhab.guests.operations import build_guest_search_text
 from tarhab.guests.revisions import advance_guest_revision
 from tarhab.guests.seats import get_ticket_type, reserve_seats
@@ -34,6 +34,8 @@ class NewGuest:
     note: str | None = None
     is_vip: bool = False
     companion_allowance: int = 0
+    # Applies only when the event is invitation-only.
+    rsvp_status: RsvpStatus = RsvpStatus.PENDING
     answers: JsonObject = field(default_factory=dict)
     id: UUID = field(default_factory=uuid4)
 
@@ -63,12 +65,12 @@ def add_guests(event: Event, guests: Sequence[NewGuest]) -> None:
     }
     db.session.flush()
     _copy_rows(
-        {**shared_columns, **ticket_columns[guest.ticket_type_id], **_build_guest_columns(guest)}
+        shared_columns | ticket_columns[guest.ticket_type_id] | _build_guest_columns(event, guest)
         for guest in guests
     )
 
 
-def _build_guest_columns(guest: NewGuest) -> dict[str, Any]:
+def _build_guest_columns(event: Event, guest: NewGuest) -> dict[str, Any]:
     return {
         "id": guest.id,
         "contact_id": guest.contact_id,
@@ -79,6 +81,7 @@ def _build_guest_columns(guest: NewGuest) -> dict[str, Any]:
         "note": guest.note,
         "is_vip": guest.is_vip,
         "companion_allowance": guest.companion_allowance,
+        "rsvp_status": guest.rsvp_status.value if event.is_invitation_only else None,
         "answers": json.dumps(guest.answers, ensure_ascii=False) if guest.answers else "{}",
         "qr_token": generate_token(),
         "ticket_token": generate_token(),

@@ -7,11 +7,13 @@ from zoneinfo import ZoneInfo
 
 from flask_babel import gettext as _
 from sqlalchemy import select
+from sqlalchemy.orm import aliased
 
+from tarhab.core.csv_export import CsvCell
 from tarhab.core.database import db
 from tarhab.events.models import Event
 from tarhab.guests.company import is_company_field
-from tarhab.guests.models import Guest, GuestStatus
+from tarhab.guests.models import Guest, GuestStatus, RsvpStatus
 from tarhab.guests.queries import build_event_guest_filter
 from tarhab.guests.seats import list_ticket_types
 from tarhab.registration.form_fields import list_form_fields
@@ -20,13 +22,19 @@ from tarhab.registration.localized_text import get_localized_text
 _ROWS_PER_FETCH = 1000
 
 
-def iterate_export_rows(event: Event) -> Iterator[list[str | None]]:
+def iterate_export_rows(event: Event) -> Iterator[list[CsvCell]]:
     """Yield the header and then each guest by name. Times are in the event's time zone."""
     # The company column already holds the answers to a company question.
     all_fields = list_form_fields(event.id, include_removed=True)
     form_fields = [field for field in all_fields if not is_company_field(field)]
     ticket_names = {ticket_type.id: ticket_type.name for ticket_type in list_ticket_types(event)}
     statuses = {GuestStatus.REGISTERED: _("Registered"), GuestStatus.CANCELLED: _("Cancelled")}
+    rsvp_statuses = {
+        None: None,
+        RsvpStatus.PENDING: _("Pending"),
+        RsvpStatus.ACCEPTED: _("Confirmed"),
+        RsvpStatus.DECLINED: _("Declined"),
+    }
     booleans = {True: _("Yes"), False: _("No")}
     timezone = ZoneInfo(event.timezone)
 
@@ -47,16 +55,24 @@ def iterate_export_rows(event: Event) -> Iterator[list[str | None]]:
         _("Checked in at"),
         _("Payment due"),
         _("Badge printed"),
+        _("RSVP"),
+        _("Companions allowed"),
+        _("Companion of"),
+        _("Table or note"),
+        _("VIP"),
+        _("Walk-in"),
         *(get_localized_text(field.label) for field in form_fields),
     ]
     field_ids = [str(field.id) for field in form_fields]
+    host = aliased(Guest)
     statement = (
-        select(Guest)
+        select(Guest, host.name)
+        .outerjoin(host, host.id == Guest.host_guest_id)
         .where(build_event_guest_filter(event.id))
         .order_by(Guest.search_text, Guest.id)
         .execution_options(yield_per=_ROWS_PER_FETCH)
     )
-    for guest in db.session.scalars(statement):
+    for guest, host_name in db.session.execute(statement):
         yield [
             guest.name,
             guest.email,
@@ -68,5 +84,11 @@ def iterate_export_rows(event: Event) -> Iterator[list[str | None]]:
             format_time(guest.checked_in_at),
             booleans[guest.payment_due],
             booleans[guest.badge_printed],
+            rsvp_statuses[guest.rsvp_status],
+            guest.companion_allowance,
+            host_name,
+            guest.note,
+            booleans[guest.is_vip],
+            _("Over capacity") if guest.is_over_capacity else booleans[guest.is_walk_in],
             *(format_answer(guest.answers.get(field_id)) for field_id in field_ids),
         ]

@@ -44,6 +44,7 @@ class Guest(WorkspaceScoped, Base):
         Index(None, "event_id", "email", postgresql_where=column("email").is_not(None)),
         Index(None, "contact_id", postgresql_where=column("contact_id").is_not(None)),
         Index(None, "host_guest_id", postgresql_where=column("host_guest_id").is_not(None)),
+        Index("ix_guests_over_capacity", "event_id", postgresql_where=column("is_over_capacity")),
         build_search_index(__tablename__),
     )
 
@@ -55,7 +56,7 @@ class Guest(WorkspaceScoped, Base):
     phone: Mapped[str | None]
     # Shown under the name on the badge.
     company: Mapped[str | None]
-    # The language of the guest's ticket and emails; None means the microsite's.
+    # The language in which the guest registered or answered; None means the microsite's.
     language: Mapped[Language | None]
     # Form field id to text, or to a boolean for a checkbox.
     answers: Mapped[JsonObject] = mapped_column(default=dict)
@@ -79,11 +80,19 @@ class Guest(WorkspaceScoped, Base):
     opted_out_at: Mapped[datetime | None]
     erased_at: Mapped[datetime | None]
     checked_in_at: Mapped[datetime | None]
-    # The member and the phone of the earliest scan.
+    # The member of the earliest scan.
     checked_in_by: Mapped[UUID | None]
+    # The check-in of the guest's latest day. Without daily check-in it is the earliest scan too.
+    last_checked_in_at: Mapped[datetime | None]
+    last_checked_in_by: Mapped[UUID | None]
     checked_in_device_name: Mapped[str | None]
     badge_printed: Mapped[bool] = mapped_column(default=False)
     # The event's `guest_revision` at this guest's last change; phones sync by it.
     revision: Mapped[int]
     # Starts with the normalized name, so it is also the sort key.
     search_text: Mapped[str]
+
+    @property
+    def is_invitee(self) -> bool:
+        """Whether the guest answers an invitation of their own, which a companion does not."""
+        return self.rsvp_status is not None and self.host_guest_id is None

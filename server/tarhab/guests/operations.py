@@ -11,7 +11,8 @@ from tarhab.core.records import Values, assign_values, get_record, insert_record
 from tarhab.core.search import build_search_text
 from tarhab.events.models import Event
 from tarhab.guests.company import find_company_answer
-from tarhab.guests.models import Guest, GuestStatus
+from tarhab.guests.models import Guest, GuestStatus, RsvpStatus
+from tarhab.guests.queries import list_companions
 from tarhab.guests.revisions import advance_guest_revision
 from tarhab.guests.seats import (
     force_seat,
@@ -49,6 +50,8 @@ def add_guest(event: Event, values: Values, *, allow_over_capacity: bool = False
     """
     ticket_type = get_ticket_type(event, values.get("ticket_type_id"))
     guest = Guest(event_id=event.id, payment_due=ticket_type.price > 0)
+    if event.is_invitation_only:
+        guest.rsvp_status = RsvpStatus.ACCEPTED if values.get("is_walk_in") else RsvpStatus.PENDING
     if allow_over_capacity:
         guest.is_over_capacity = force_seat(event, ticket_type)
     else:
@@ -61,37 +64,77 @@ def update_guest(event: Event, guest: Guest, values: Values) -> None:
     """Apply validated `values` to `guest`. `event` and `guest` come from `lock_guest`."""
     if values.get("ticket_type_id", guest.ticket_type_id) != guest.ticket_type_id:
         _change_ticket_type(event, guest, values["ticket_type_id"])
+    if "companion_allowance" in values:
+        _require_valid_allowance(guest, values["companion_allowance"])
+    if values.get("note", guest.note) != guest.note:
+        # A party sits together, unless the team gave a companion a note of their own.
+        for companion in list_companions(guest, include_cancelled=True):
+            if companion.note == guest.note:
+                _apply_values(event, companion, {"note": values["note"]})
     _apply_values(event, guest, values)
 
 
 def cancel_guest(guest_id: UUID) -> Guest:
-    """Free the guest's seat. Cancelling again changes nothing."""
+    """Free the seats of the guest and their companions. Cancelling again changes nothing."""
     event, guest = lock_guest(guest_id)
-    if guest.status == GuestStatus.CANCELLED:
-        return guest
-    if guest.checked_in_at:
-        raise RuleError("guest_checked_in", _("This guest has checked in. Undo that first."))
-    release_seat(event, get_ticket_type(event, guest.ticket_type_id))
-    guest.status = GuestStatus.CANCELLED
-    guest.revision = advance_guest_revision(event)
+    cancel_party(event, guest)
     return guest
+
+
+def cancel_party(event: Event, guest: Guest) -> None:
+    """Like `cancel_guest`, for a `guest` of the locked `event`."""
+    if guest.status == GuestStatus.CANCELLED:
+        return
+    party = [guest, *list_companions(guest)]
+    if arrived_guest := next((member for member in party if member.checked_in_at), None):
+        message = _("%(name)s has checked in. Undo that first.", name=arrived_guest.name)
+        raise RuleError("guest_checked_in", message)
+    for member in party:
+        release_seat(event, get_ticket_type(event, member.ticket_type_id))
+        member.status = GuestStatus.CANCELLED
+        member.revision = advance_guest_revision(event)
 
 
 def restore_guest(guest_id: UUID) -> Guest:
     """Give a cancelled guest a seat again, if one is free. The same QR code works again."""
     event, guest = lock_guest(guest_id)
+    if guest.host_guest_id and guest.status == GuestStatus.CANCELLED:
+        _require_unused_allowance(lock_record(Guest, guest.host_guest_id))
+    reinstate_guest(event, guest)
+    return guest
+
+
+def reinstate_guest(event: Event, guest: Guest) -> None:
+    """Seat `guest` of the locked `event` again. One who had declined has now accepted."""
     if guest.status == GuestStatus.REGISTERED:
-        return guest
+        return
     reserve_seats(event, get_ticket_type(event, guest.ticket_type_id))
     guest.status = GuestStatus.REGISTERED
+    if guest.rsvp_status == RsvpStatus.DECLINED:
+        guest.rsvp_status = RsvpStatus.ACCEPTED
     guest.revision = advance_guest_revision(event)
-    return guest
 
 
 def build_guest_search_text(
     name: str, email: str | None, phone: str | None, company: str | None
 ) -> str:
     return build_search_text(name, company, email, phone=phone)
+
+
+def _require_valid_allowance(guest: Guest, allowance: int) -> None:
+    if guest.host_guest_id and allowance:
+        message = _("A companion can’t bring companions.")
+        raise RuleError("not_invitee", message, field="companionAllowance")
+    if allowance < len(list_companions(guest)):
+        message = _("This guest has named more companions than that. Remove some first.")
+        raise RuleError("allowance_in_use", message, field="companionAllowance")
+
+
+def _require_unused_allowance(host: Guest) -> None:
+    is_attending = host.status == GuestStatus.REGISTERED and host.rsvp_status == RsvpStatus.ACCEPTED
+    if not is_attending or len(list_companions(host)) >= host.companion_allowance:
+        message = _("The invitation of %(name)s has no place for this companion.", name=host.name)
+        raise RuleError("no_allowance", message)
 
 
 def _change_ticket_type(event: Event, guest: Guest, ticket_type_id: UUID) -> None:

@@ -8,7 +8,7 @@ from tarhab.core.csv_export import stream_csv
 from tarhab.core.pagination import Page
 from tarhab.core.records import Values, get_record
 from tarhab.events.models import Event
-from tarhab.guests import badges, entry, erasure, export, operations, queries, schemas
+from tarhab.guests import badges, entry, erasure, export, invitations, operations, queries, schemas
 from tarhab.guests.models import Guest
 from tarhab.tickets.emails import resend_ticket
 from tarhab.tickets.links import build_ticket_url
@@ -63,10 +63,12 @@ def record_printed_badges(values: Values, event_id: UUID) -> None:
 
 @blueprint.get("/events/<uuid:event_id>/guests/export")
 @require_roles(MANAGERS)
+@blueprint.arguments(schemas.GuestExportQuerySchema, location="query")
 @blueprint.response(200, {"type": "string"}, content_type="text/csv")
-def export_guests(event_id: UUID) -> Response:
+def export_guests(query: Values, event_id: UUID) -> Response:
     """Download the guest list as a CSV file."""
-    return stream_csv("guests.csv", export.iterate_export_rows(get_record(Event, event_id)))
+    rows = export.iterate_export_rows(get_record(Event, event_id))
+    return stream_csv("guests.csv", rows, query["separator"])
 
 
 @blueprint.get("/guests/<uuid:guest_id>")
@@ -90,8 +92,17 @@ def edit_guest(values: Values, guest_id: UUID) -> Guest:
 @require_roles(MANAGERS)
 @blueprint.response(204)
 def erase_guest(guest_id: UUID) -> None:
-    """Erase a guest's personal data, from logs and phones too."""
+    """Erase the personal data of a guest and their companions, from logs and phones too."""
     erasure.erase_guest(guest_id)
+
+
+@blueprint.put("/guests/<uuid:guest_id>/rsvp")
+@require_roles(ALL_ROLES)
+@blueprint.arguments(schemas.RsvpSchema)
+@blueprint.response(200, schemas.GuestSchema)
+def record_rsvp(values: Values, guest_id: UUID) -> Guest:
+    """Record an invitee's answer and companions on their behalf."""
+    return invitations.record_rsvp(guest_id, values["status"], values["companion_names"])
 
 
 @blueprint.get("/guests/<uuid:guest_id>/ticket-link")
@@ -114,7 +125,7 @@ def resend_guest_ticket(guest_id: UUID) -> None:
 @require_roles(ALL_ROLES)
 @blueprint.response(200, schemas.GuestSchema)
 def cancel_guest(guest_id: UUID) -> Guest:
-    """Cancel a guest's ticket and free the seat."""
+    """Cancel the tickets of a guest and their companions, and free the seats."""
     return operations.cancel_guest(guest_id)
 
 

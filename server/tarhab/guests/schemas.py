@@ -1,6 +1,7 @@
 from marshmallow import fields
 
-from tarhab.core.fields import BoundedList, Choice, Email, Phone, Text
+from tarhab.core.csv_export import CsvSeparator
+from tarhab.core.fields import BoundedList, Choice, Count, Email, Phone, Text
 from tarhab.core.schemas import (
     CreateSchema,
     InputSchema,
@@ -10,6 +11,7 @@ from tarhab.core.schemas import (
     SearchQuerySchema,
 )
 from tarhab.guests.models import (
+    MAX_COMPANION_ALLOWANCE,
     MAX_NAME_LENGTH,
     MAX_NOTE_LENGTH,
     GuestStatus,
@@ -27,6 +29,7 @@ class GuestFields:
     company = Text(MAX_NAME_LENGTH, allow_none=True)
     note = Text(MAX_NOTE_LENGTH, allow_none=True)
     is_vip = fields.Boolean()
+    companion_allowance = Count(0, MAX_COMPANION_ALLOWANCE)
     ticket_type_id = fields.UUID()
     answers = fields.Dict(
         fields.String(),
@@ -43,6 +46,11 @@ class GuestPatchSchema(GuestFields, PatchSchema):
     pass
 
 
+class RsvpSchema(InputSchema):
+    status = Choice(RsvpStatus, required=True)
+    companion_names = BoundedList(Text(MAX_NAME_LENGTH), MAX_COMPANION_ALLOWANCE, required=True)
+
+
 class ContactGuestsSchema(InputSchema):
     contact_ids = BoundedList(fields.UUID(), _MAX_BATCH_SIZE, allow_empty=False, required=True)
     ticket_type_id = fields.UUID()
@@ -55,6 +63,11 @@ class PrintedBadgesSchema(InputSchema):
 
 class GuestQuerySchema(SearchQuerySchema):
     status = Choice(GuestFilter)
+    rsvp_status = Choice(RsvpStatus)
+
+
+class GuestExportQuerySchema(InputSchema):
+    separator = Choice(CsvSeparator, load_default=CsvSeparator.COMMA)
 
 
 class GuestSchema(GuestFields, OutputSchema):

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.orm import aliased
 
 from tarhab.core.database import db
@@ -12,11 +12,21 @@ from tarhab.core.errors import InvalidInputError, NotFoundError
 from tarhab.core.pagination import Page, fetch_page
 from tarhab.core.records import Values, get_record
 from tarhab.events.models import Event
-from tarhab.guests.models import Guest, GuestStatus
-from tarhab.guests.queries import build_event_guest_filter
+from tarhab.guests.models import Guest, GuestStatus, RsvpStatus
+from tarhab.guests.queries import build_event_guest_filter, build_rsvp_filter
 from tarhab.messaging.models import Audience, Channel, MessageSend, MessageTemplate
 from tarhab.messaging.variables import VariableValues, build_guest_values
 from tarhab.registration.models import TicketType
+
+_RSVP_AUDIENCES = {
+    Audience.RSVP_PENDING: RsvpStatus.PENDING,
+    Audience.RSVP_ACCEPTED: RsvpStatus.ACCEPTED,
+    Audience.RSVP_DECLINED: RsvpStatus.DECLINED,
+}
+# A companion who has no address hears from their invitee, so is not listed as skipped.
+_IS_ADDRESSED_DIRECTLY = or_(
+    Guest.host_guest_id.is_(None), Guest.email.is_not(None), Guest.phone.is_not(None)
+)
 
 
 @dataclass(frozen=True)
@@ -56,7 +66,11 @@ class SkippedGuest:
 def load_selection(event_id: UUID, values: Values) -> Selection:
     event = get_record(Event, event_id)
     template = get_record(MessageTemplate, values["template_id"])
-    conditions = [build_event_guest_filter(event_id), Guest.status == GuestStatus.REGISTERED]
+    conditions = [build_event_guest_filter(event_id), _IS_ADDRESSED_DIRECTLY]
+    if values["audience"] in _RSVP_AUDIENCES:
+        conditions.append(build_rsvp_filter(_RSVP_AUDIENCES[values["audience"]]))
+    else:
+        conditions.append(Guest.status == GuestStatus.REGISTERED)
     ticket_type = None
     if values["audience"] == Audience.NOT_CHECKED_IN:
         conditions.append(Guest.checked_in_at.is_(None))

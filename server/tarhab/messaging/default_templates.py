@@ -28,6 +28,14 @@ def _translate_templates() -> list[tuple[str, str, list[str]]]:
     ticket_link = _("Show your ticket at the door:") + "\n{{qr_link}}"
     return [
         (
+            _("Your invitation"),
+            _("You’re invited to {{event_name}}"),
+            [
+                _("We would be delighted to have you with us at {{event_name}}."),
+                _("Please accept or decline on your personal page:") + "\n{{qr_link}}",
+            ],
+        ),
+        (
             _("Your ticket"),
             _("Your ticket for {{event_name}}"),
             [_("Your place at {{event_name}} is confirmed."), ticket_link],

@@ -3,7 +3,7 @@ from dataclasses import replace
 from flask_babel import force_locale
 
 from tarhab.adapters.smtp import Email
-from tarhab.guests.models import Guest
+from tarhab.guests.models import Guest, RsvpStatus
 from tarhab.mail.rendering import render_email
 from tarhab.messaging.models import MessageContent
 from tarhab.messaging.variables import (
@@ -26,8 +26,9 @@ def compose_email(
     guest: Guest,
     opt_out_url: str | None,
 ) -> Email:
-    """An email that links to the ticket also shows its QR code."""
-    has_qr_code = Variable.QR_LINK in list_placeholders(content.body)
+    """An email that links to the ticket also shows its QR code, once an invitee has accepted."""
+    has_ticket = guest.rsvp_status in (None, RsvpStatus.ACCEPTED)
+    has_qr_code = has_ticket and Variable.QR_LINK in list_placeholders(content.body)
     with force_locale(content.language):
         email = render_email(
             "messaging/email",

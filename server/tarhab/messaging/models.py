@@ -22,6 +22,9 @@ class Audience(StrEnum):
     NOT_CHECKED_IN = "not_checked_in"
     CHECKED_IN = "checked_in"
     TICKET_TYPE = "ticket_type"
+    RSVP_PENDING = "rsvp_pending"
+    RSVP_ACCEPTED = "rsvp_accepted"
+    RSVP_DECLINED = "rsvp_declined"
 
 
 class MessageContent:

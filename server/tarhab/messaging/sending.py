@@ -15,7 +15,7 @@ from tarhab.core.database import db
 from tarhab.core.errors import InvalidInputError, RuleError
 from tarhab.core.records import Values, get_record
 from tarhab.events.models import Event
-from tarhab.guests.models import Guest, GuestStatus
+from tarhab.guests.models import Guest, GuestStatus, RsvpStatus
 from tarhab.mail.delivery import (
     DeliverySkippedError,
     finish_queued_deliveries,
@@ -23,7 +23,7 @@ from tarhab.mail.delivery import (
 )
 from tarhab.mail.models import DeliveryStatus
 from tarhab.messaging.emails import compose_email
-from tarhab.messaging.models import Channel, Message, MessageSend, WhatsAppAccount
+from tarhab.messaging.models import Audience, Channel, Message, MessageSend, WhatsAppAccount
 from tarhab.messaging.reasons import describe_reason
 from tarhab.messaging.templates import get_sendable_template
 from tarhab.messaging.variables import (
@@ -59,7 +59,10 @@ def send_to_guest(send: MessageSend) -> None:
         raise DeliverySkippedError("stopped")
     if guest.opted_out_at:
         raise DeliverySkippedError("opted_out")
-    if guest.status == GuestStatus.CANCELLED or guest.erased_at:
+    is_declined_recipient = (
+        message.audience == Audience.RSVP_DECLINED and guest.rsvp_status == RsvpStatus.DECLINED
+    )
+    if (guest.status == GuestStatus.CANCELLED and not is_declined_recipient) or guest.erased_at:
         raise DeliverySkippedError("guest_cancelled")
 
     send_by_channel = _send_email if message.channel == Channel.EMAIL else _send_whatsapp

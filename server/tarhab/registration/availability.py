@@ -18,6 +18,7 @@ class SalesStatus(StrEnum):
 class RegistrationStatus(StrEnum):
     OPEN = "open"
     NOT_OPEN_YET = "not_open_yet"
+    INVITATION_ONLY = "invitation_only"
     SOLD_OUT = "sold_out"
     FULL = "full"
     CLOSED = "closed"
@@ -50,6 +51,8 @@ def get_registration_status(
         return RegistrationStatus.ENDED
     if event.status == EventStatus.CLOSED:
         return RegistrationStatus.CLOSED
+    if event.is_invitation_only:
+        return RegistrationStatus.INVITATION_ONLY
     if event.status == EventStatus.DRAFT and not is_preview:
         return RegistrationStatus.NOT_OPEN_YET
     if event.registered_count >= event.capacity:

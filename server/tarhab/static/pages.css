@@ -88,6 +88,7 @@ fieldset, legend { min-width: 0; padding: 0; border: 0; }
 .button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 50px; padding: 8px 20px; border: 0; border-radius: 14px; background: var(--primary); color: var(--on-brand); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
 .button.accent { background: var(--accent); color: #1b2438; }
 .button.on-brand { background: var(--on-brand-fill); }
+.button.outlined { border: 1px solid var(--input-border); background: none; color: var(--text); }
 .button.danger { background: #a8231c; }
 .button:disabled { background: var(--surface-variant); color: var(--text-secondary); cursor: not-allowed; }
 :is(.button, .pill):not(:disabled):hover { filter: brightness(1.1); }
@@ -177,6 +178,24 @@ fieldset:not(:has(.priced :checked)) .payment-note { display: none; }
   .submit-bar { position: static; margin: 0; padding: 0; border: 0; }
 }
 
+/* Quotation page */
+
+.quotation-page .hero { min-height: 240px; }
+.priced-lines { padding: 0 16px 14px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
+.priced-lines ul { margin-block-end: 10px; padding: 0; list-style: none; }
+.priced-lines :is(li, dl div) { display: flex; align-items: baseline; justify-content: space-between; gap: 16px; }
+.priced-lines li { padding-block: 14px; border-block-end: 1px solid var(--border); }
+.priced-lines li p { display: grid; justify-items: start; }
+.priced-lines dl div { padding-block: 4px; }
+.priced-lines dt { color: var(--text-secondary); }
+.priced-lines .total > * { color: var(--text); font-size: 1.125rem; font-weight: 600; }
+.amount { flex: none; white-space: nowrap; }
+.terms { display: grid; gap: 6px; }
+.terms p { color: var(--text-secondary); }
+.field > textarea { width: 100%; padding: 12px 14px; border: 1px solid var(--input-border); border-radius: 12px; background: var(--surface); color: inherit; font: inherit; resize: vertical; }
+.decline summary { padding-block: 12px; color: var(--primary-text); text-align: center; text-decoration: underline; text-underline-offset: 3px; list-style: none; cursor: pointer; }
+.decline summary::-webkit-details-marker { display: none; }
+
 /* Ticket and other short pages */
 
 .brand-page { position: relative; isolation: isolate; display: flex; flex-direction: column; min-height: 100vh; background: var(--brand); }
@@ -197,6 +216,19 @@ html:has(.brand-page) { background: var(--brand); }
 .stub::after { inset-inline-end: -10px; }
 .stub dt { color: var(--text-secondary); font-size: 0.8125rem; }
 .stub dd { font-size: 1.0625rem; font-weight: 600; }
+.companion { text-align: center; }
+.companion .qr-code { max-width: 200px; }
+.invitation { display: grid; justify-items: center; gap: 2px; padding-block: 4px 6px; text-align: center; }
+.invitation .brand-mark { width: 56px; height: 56px; margin-block-end: 10px; }
+.invitation .brand-mark :first-child { stroke: var(--primary-text); stroke-width: 3; }
+.invitation .invitee { font-size: 1.125rem; font-weight: 600; }
+.invitation h2 { color: var(--primary-text); font-size: 1.75rem; line-height: 1.3; text-wrap: balance; }
+.invitation h2::before { content: ''; display: block; width: 48px; height: 2px; margin: 14px auto; background: var(--accent); }
+.invitation .user-text { margin-block-start: 8px; color: var(--text-secondary); }
+.stub.rsvp { grid-template-columns: minmax(0, 1fr); margin-block-start: 4px; padding-block-start: 22px; }
+.rsvp fieldset { gap: 12px; }
+.rsvp .answers { display: grid; gap: 10px; }
+.rsvp [tabindex] { outline: none; }
 .page-links { display: flex; flex-wrap: wrap; justify-content: center; column-gap: 24px; }
 .page-links a { padding-block: 12px; color: var(--on-brand-secondary); font-size: 0.875rem; text-underline-offset: 3px; }
 

@@ -14,7 +14,7 @@ from tarhab.core.database import db
 from tarhab.core.errors import RateLimitError, RuleError
 from tarhab.core.records import lock_record
 from tarhab.events.models import Event
-from tarhab.guests.models import Guest, GuestStatus
+from tarhab.guests.models import Guest, GuestStatus, RsvpStatus
 from tarhab.mail.jobs import queue_email, register_composer
 from tarhab.mail.models import DeliveryStatus, OutgoingEmail
 from tarhab.mail.rendering import render_email
@@ -58,6 +58,7 @@ def resend_ticket(guest: Guest) -> None:
 @register_composer(TICKET_EMAIL_KIND)
 @register_composer(_RESEND_KIND)
 def compose_ticket_email(guest_id: UUID) -> Email | None:
+    """An invitee who has yet to answer gets the invitation instead."""
     guest = db.session.get(Guest, guest_id)
     if guest is None or guest.email is None:
         return None
@@ -65,6 +66,9 @@ def compose_ticket_email(guest_id: UUID) -> Email | None:
     if not ticket.is_valid or ticket.workspace.deleted_at:
         return None
     with force_locale(ticket.language):
+        if guest.rsvp_status == RsvpStatus.PENDING and ticket.is_answerable:
+            subject = _("Your invitation to %(event)s", event=ticket.event.name)
+            return render_email("tickets/invitation_email", guest.email, subject, ticket=ticket)
         subject = _("Your ticket for %(event)s", event=ticket.event.name)
         email = render_email(
             "tickets/email", guest.email, subject, ticket=ticket, qr_content_id=_QR_CONTENT_ID

@@ -1,11 +1,20 @@
+from collections.abc import Mapping
+from typing import Any
+
 from flask import Response, redirect, request, url_for
 from werkzeug import Response as BaseResponse
 
-from tarhab.core.errors import NotFoundError
+from tarhab.core.database import db
+from tarhab.core.errors import ApiError, InvalidInputError, NotFoundError, RuleError
+from tarhab.guests.models import MAX_NAME_LENGTH, RsvpStatus
 from tarhab.media.schemas import build_media_url
 from tarhab.pages.rendering import create_page_blueprint, render_page, use_page_language
+from tarhab.registration.answers import MAX_ANSWER_LENGTH
+from tarhab.registration.form_fields import list_form_fields
+from tarhab.registration.localized_text import get_localized_text
 from tarhab.tickets.calendar_file import CALENDAR_FILENAME, build_calendar_file
 from tarhab.tickets.operations import cancel_ticket, open_ticket, opt_in_guest, opt_out_guest
+from tarhab.tickets.rsvp import answer_invitation, build_saved_form
 from tarhab.tickets.ticket import Ticket, render_qr_png
 
 blueprint = create_page_blueprint("ticket_pages", __name__)
@@ -13,7 +22,33 @@ blueprint = create_page_blueprint("ticket_pages", __name__)
 
 @blueprint.get("/t/<token>")
 def show_ticket(token: str) -> Response:
-    return _render_ticket_page("ticket", open_ticket(token))
+    ticket = open_ticket(token)
+    if ticket.is_answerable and ticket.guest.rsvp_status != RsvpStatus.ACCEPTED:
+        return _render_invitation(ticket, build_saved_form(ticket))
+    return _render_ticket_page("ticket", ticket)
+
+
+@blueprint.get("/t/<token>/rsvp")
+def show_rsvp(token: str) -> BaseResponse:
+    ticket = open_ticket(token)
+    if not ticket.is_answerable:
+        return _redirect_to_ticket(token)
+    return _render_invitation(ticket, build_saved_form(ticket))
+
+
+@blueprint.post("/t/<token>/rsvp")
+def submit_rsvp(token: str) -> BaseResponse:
+    ticket = open_ticket(token)
+    form = request.form.to_dict()
+    try:
+        # The savepoint undoes a partly seated party before the page is rendered again.
+        with use_page_language(ticket.language), db.session.begin_nested():
+            answer_invitation(ticket, form)
+    except (InvalidInputError, RuleError) as error:
+        if not ticket.is_answerable:
+            raise
+        return _render_invitation(ticket, form, error)
+    return _redirect_to_ticket(token)
 
 
 @blueprint.get("/t/<token>/qr.png")
@@ -69,14 +104,34 @@ def submit_opt_in(token: str) -> BaseResponse:
     return _redirect_to_ticket(token)
 
 
-def _render_ticket_page(name: str, ticket: Ticket) -> Response:
+def _render_invitation(
+    ticket: Ticket, form: Mapping[str, str | bool], error: ApiError | None = None
+) -> Response:
+    with use_page_language(ticket.language):
+        fields = list_form_fields(ticket.event.id)
+        questions = [(field, get_localized_text(field.label)) for field in fields]
+    return _render_ticket_page(
+        "invitation",
+        ticket,
+        error.status if error else 200,
+        questions=questions,
+        max_name_length=MAX_NAME_LENGTH,
+        max_answer_length=MAX_ANSWER_LENGTH,
+        form=form,
+        error=error,
+    )
+
+
+def _render_ticket_page(name: str, ticket: Ticket, status: int = 200, **context: Any) -> Response:
     logo_id = (ticket.microsite and ticket.microsite.logo_id) or ticket.workspace.logo_id
     with use_page_language(ticket.language):
         return render_page(
             f"tickets/{name}.html",
+            status,
             ticket=ticket,
             token=ticket.guest.ticket_token,
             logo_url=logo_id and build_media_url(logo_id),
+            **context,
         )
 
 

@@ -10,15 +10,18 @@ from tarhab.core.clock import get_now
 from tarhab.core.database import db
 from tarhab.core.i18n import Language
 from tarhab.events.models import Event, EventStatus
-from tarhab.guests.models import Guest, GuestStatus
+from tarhab.guests.models import Guest, GuestStatus, RsvpStatus
+from tarhab.guests.queries import list_companions
 from tarhab.microsites.models import Microsite
 from tarhab.pages.formatting import Schedule, format_price, format_schedule
+from tarhab.registration.localized_text import get_localized_text
 from tarhab.registration.models import TicketType
 from tarhab.registration.ticket_types import calculate_ticket_price
 from tarhab.tickets.links import build_ticket_url
 from tarhab.workspaces.models import Workspace, get_active_workspace
 
 _QR_MODULE_PIXELS = 16
+_FINAL_EVENT_STATUSES = (EventStatus.CLOSED, EventStatus.CANCELLED)
 
 
 @dataclass(frozen=True)
@@ -43,6 +46,14 @@ class Ticket:
         return format_schedule(self.event)
 
     @property
+    def description(self) -> str | None:
+        return get_localized_text(self.microsite.description) if self.microsite else None
+
+    @property
+    def companions(self) -> list[Guest]:
+        return list_companions(self.guest)
+
+    @property
     def price_label(self) -> str:
         return format_price(calculate_ticket_price(self.ticket_type).total)
 
@@ -57,7 +68,21 @@ class Ticket:
 
     @property
     def is_cancellable(self) -> bool:
-        return self.is_valid and not self.guest.checked_in_at and not self.has_event_ended
+        """An invitee declines instead."""
+        is_unused = self.is_valid and not self.guest.checked_in_at and not self.has_event_ended
+        return is_unused and not self.guest.is_invitee
+
+    @property
+    def is_answerable(self) -> bool:
+        """Whether the guest can answer an invitation, or change their answer."""
+        guest = self.guest
+        is_invited = guest.is_invitee and (
+            guest.status == GuestStatus.REGISTERED or guest.rsvp_status == RsvpStatus.DECLINED
+        )
+        is_event_over = self.has_event_ended or self.event.status in _FINAL_EVENT_STATUSES
+        if not is_invited or is_event_over:
+            return False
+        return not any(member.checked_in_at for member in [guest, *self.companions])
 
 
 def load_ticket(guest: Guest) -> Ticket:

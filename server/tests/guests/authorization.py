@@ -22,6 +22,9 @@ OPERATIONS = {
         ALL_ROLES, body=lambda ids: {"ticketTypeId": ids["ticket_type_id"]}
     ),
     "DELETE /guests/{guest_id}": Operation(MANAGERS),
+    "PUT /guests/{guest_id}/rsvp": Operation(
+        ALL_ROLES, body=lambda _ids: {"status": "accepted", "companionNames": []}
+    ),
     "GET /guests/{guest_id}/ticket-link": Operation(ALL_ROLES),
     "POST /guests/{guest_id}/resend-ticket": Operation(ALL_ROLES),
     "POST /guests/{guest_id}/cancel": Operation(ALL_ROLES),

@@ -31,6 +31,12 @@ def test_the_export_opens_in_excel_as_text(owner, event_id):
     assert {row["Phone"] for row in read_rows(content)} == {"'+966550000123"}
 
 
+def test_the_export_can_use_semicolons(owner, event_id):
+    response = owner.send("GET", f"/events/{event_id}/guests/export?separator=%3B")
+
+    assert response.data.decode("utf-8-sig").startswith('"Name";"Email";')
+
+
 def create_detailed_event(api):
     event_id = create_event(api)["id"]
     ticket_type = create_ticket_type(api, event_id, name="VIP")

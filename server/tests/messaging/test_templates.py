@@ -24,10 +24,10 @@ def map_thank_you(owner, parameters=THANK_YOU_MAPPING):
     return owner.send("PUT", path, {"name": "Thanks", "parameters": parameters})
 
 
-def test_a_new_workspace_has_three_email_templates_in_each_language(owner):
+def test_a_new_workspace_has_four_email_templates_in_each_language(owner):
     templates = owner.get("/message-templates")["items"]
 
-    assert Counter(template["language"] for template in templates) == {"en": 3, "ar": 3}
+    assert Counter(template["language"] for template in templates) == {"en": 4, "ar": 4}
     assert {"Reminder", "تذكير"} <= {template["name"] for template in templates}
 
 
@@ -77,6 +77,7 @@ def test_every_page_of_whatsapp_templates_is_listed_with_its_status(owner, accou
         ("ticket_reminder", "ar"): "ready",
         ("ticket_reminder", "en"): "ready",
         ("wedding_invitation", "ar"): "ready",
+        ("wedding_invitation", "en"): "ready",
         ("thank_you", "en"): "needs_mapping",
         ("venue_change", "en"): "pending",
         ("early_bird", "en"): "rejected",

@@ -3,6 +3,7 @@
 {% from "microsites/ticket_option.html" import ticket_summary %}
 {% set tone, icon_name, title, text = {
   "not_open_yet": ("info", "clock-outline", _("Registration isn’t open yet"), _("Come back to this page when tickets go on sale.")),
+  "invitation_only": ("info", "email-outline", _("By invitation only"), _("If you were invited, answer through the personal link in your invitation.")),
   "sold_out": ("danger", "ticket-outline", _("Sold out"), _("Every ticket is taken. A seat opens here if someone cancels.")),
   "full": ("danger", "ticket-outline", _("Sold out"), _("The event is full. A seat opens here if someone cancels.")),
   "closed": ("neutral", "clock-outline", _("Registration is closed"), _("If you registered, your ticket is in your email.")),

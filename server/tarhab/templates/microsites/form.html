@@ -1,4 +1,5 @@
 {% import "pages/components.html" as ui with context %}
+{% from "microsites/questions.html" import question_fields with context %}
 {% from "microsites/ticket_option.html" import ticket_summary %}
 {% set errors = error and error.field_errors or {} %}
 {% set available_ids = tickets | selectattr("status", "eq", "on_sale") | map(attribute="id") | list %}
@@ -29,17 +30,7 @@
   {{ ui.text_field("name", _("Full name"), form.get("name", ""), errors.name, attributes={"autocomplete": "name", "autocapitalize": "words", "maxlength": max_name_length}) }}
   {{ ui.text_field("email", _("Email"), form.get("email", ""), errors.email, type="email", hint=_("We’ll send your ticket here."), attributes={"autocomplete": "email"}) }}
   {{ ui.text_field("phone", _("WhatsApp number"), form.get("phone", ""), errors.phone, type="tel", required=false, hint=_("Add it to get this event’s updates on WhatsApp."), attributes={"autocomplete": "tel"}) }}
-  {% for field, label in questions %}
-  {% set name = "answers.%s" % field.id %}
-  {% set value = form.get(name, "") %}
-  {% if field.kind == "select" %}
-  {{ ui.select_field(name, label, field.options, value, errors.get(name), field.required) }}
-  {% elif field.kind == "checkbox" %}
-  {{ ui.checkbox_field(name, label, value, errors.get(name), field.required) }}
-  {% else %}
-  {{ ui.text_field(name, label, value, errors.get(name), "tel" if field.kind == "phone" else field.kind, field.required, attributes={"maxlength": max_answer_length}) }}
-  {% endif %}
-  {% endfor %}
+  {{ question_fields(questions, form, errors, max_answer_length) }}
   <p class="hint">{{ _("By registering, you agree that the organizer uses these details to run this event and to message you about it. You can stop the messages from your ticket page.") }}</p>
   <div class="submit-bar"><button class="button"{{ " disabled" if site.is_preview }}>{{ _("Register") }}</button></div>
 </form>

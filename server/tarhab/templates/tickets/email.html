@@ -27,6 +27,9 @@
   {%- endfor %}
 </div>
 {%- endif %}
+{%- if ticket.companions %}
+<p style="margin:0 0 20px">{{ _("Your companions’ QR codes are on your ticket page.") }}</p>
+{%- endif %}
 <a href="{{ ticket.url }}" style="display:block;padding:12px;border-radius:14px;background:#293856;color:#F8FAFC;font-weight:600;text-align:center;text-decoration:none">{{ _("Open my ticket") }}</a>
 {% endblock %}
 {% block footer %}

@@ -16,3 +16,11 @@
   <div><dt>{{ _("Ticket") }}</dt><dd><bdi>{{ ticket.ticket_type.name }}</bdi></dd></div>
 </dl>
 {% endblock %}
+{% block actions %}
+<nav class="page-links">
+  {% if ticket.microsite and ticket.microsite.published %}
+  <a href="{{ url_for('microsite_pages.show_event_page', slug=ticket.microsite.slug, lang=language) }}">{{ _("Event page") }}</a>
+  {% endif %}
+  <a href="{{ url_for('.show_message_settings', token=token, lang=language) }}">{{ _("Turn messages back on") if ticket.guest.opted_out_at else _("Stop messages") }}</a>
+</nav>
+{% endblock %}

@@ -8,6 +8,7 @@
 {%- elif not ticket.is_valid %}{{ _("Registration cancelled") }}
 {%- elif ticket.has_event_ended %}{{ _("This event has ended") }}
 {%- elif ticket.guest.checked_in_at %}{{ _("You’re checked in") }}
+{%- elif ticket.guest.rsvp_status == "accepted" %}{{ _("Your place is confirmed") }}
 {%- else %}{{ _("You’re registered") }}
 {%- endif %}
 {%- endblock %}
@@ -27,16 +28,14 @@
 {% endif %}
 {% endblock %}
 {% block actions %}
+{% if ticket.is_valid %}{% include "tickets/companions.html" %}{% endif %}
 {% if ticket.is_valid and not ticket.has_event_ended %}
 <a class="button accent" href="{{ url_for('.get_calendar_file', token=token, lang=language) }}">{{ icon("calendar-plus") }}{{ _("Add to calendar") }}</a>
 {% endif %}
-{% if ticket.is_cancellable %}
+{% if ticket.is_answerable %}
+<a class="button on-brand" href="{{ url_for('.show_rsvp', token=token, lang=language) }}">{{ _("Change my answer") }}</a>
+{% elif ticket.is_cancellable %}
 <a class="button on-brand" href="{{ url_for('.show_cancellation', token=token, lang=language) }}">{{ _("Cancel my registration") }}</a>
 {% endif %}
-<nav class="page-links">
-  {% if ticket.microsite and ticket.microsite.published %}
-  <a href="{{ url_for('microsite_pages.show_event_page', slug=ticket.microsite.slug, lang=language) }}">{{ _("Event page") }}</a>
-  {% endif %}
-  <a href="{{ url_for('.show_message_settings', token=token, lang=language) }}">{{ _("Turn messages back on") if ticket.guest.opted_out_at else _("Stop messages") }}</a>
-</nav>
+{{ super() }}
 {% endblock %}

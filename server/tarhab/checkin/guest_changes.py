@@ -49,16 +49,23 @@ _GUEST_COLUMNS: dict[str, Any] = {
     "status": cast(Guest.status, Text),
     "paymentDue": Guest.payment_due,
     "badgePrinted": Guest.badge_printed,
+    "isVip": Guest.is_vip,
+    "note": Guest.note,
+    "rsvpStatus": cast(Guest.rsvp_status, Text),
+    "hostGuestId": cast(Guest.host_guest_id, Text),
+    "companionAllowance": Guest.companion_allowance,
+    "isWalkIn": Guest.is_walk_in,
+    "isOverCapacity": Guest.is_over_capacity,
     "erased": Guest.erased_at.is_not(None),
-    "checkedInBy": cast(Guest.checked_in_by, Text),
+    "checkedInBy": cast(Guest.last_checked_in_by, Text),
     "checkedInByName": Member.display_name,
     "checkedInDeviceName": Guest.checked_in_device_name,
-    "checkedInAt": func.to_char(Guest.checked_in_at, _ISO_8601_FORMAT),
+    "checkedInAt": func.to_char(Guest.last_checked_in_at, _ISO_8601_FORMAT),
 }
 _SELECT_GUESTS = (
     select(*(column.label(name) for name, column in _GUEST_COLUMNS.items()))
     .select_from(Guest)
-    .outerjoin(Member, Member.id == Guest.checked_in_by)
+    .outerjoin(Member, Member.id == Guest.last_checked_in_by)
     .where(Guest.event_id == bindparam("event_id"))
 )
 _SELECT_CHANGES = (
@@ -74,7 +81,11 @@ _SELECT_GUEST_BY_TOKEN = _SELECT_GUESTS.where(
     Guest.qr_token == bindparam("qr_token"), Guest.erased_at.is_(None)
 )
 _SELECT_SYNC_STATE = select(
-    Event.guest_revision, select(SyncEpoch.id).limit(1).scalar_subquery()
+    Event.guest_revision,
+    Event.is_daily_check_in,
+    Event.timezone,
+    Event.end_at,
+    select(SyncEpoch.id).limit(1).scalar_subquery(),
 ).where(Event.id == bindparam("event_id"))
 
 
@@ -83,7 +94,7 @@ def list_guest_changes(event_id: UUID, encoded_cursor: str | None) -> JsonObject
     state = db.session.execute(_SELECT_SYNC_STATE, {"event_id": event_id}).one_or_none()
     if state is None:
         raise NotFoundError()
-    revision, epoch = state
+    revision, is_daily_check_in, timezone, end_at, epoch = state
     latest = _Cursor(epoch or _INITIAL_EPOCH, event_id, revision, _MAX_ID)
 
     cursor = _decode_cursor(encoded_cursor) if encoded_cursor else None
@@ -99,11 +110,13 @@ def list_guest_changes(event_id: UUID, encoded_cursor: str | None) -> JsonObject
     else:
         # A guest may have changed between the two statements.
         cursor = latest._replace(revision=max(revision, rows[-1].revision if rows else 0))
+    schedule = {"timezone": timezone, "endAt": end_at.isoformat()}
     return {
         "items": [_build_guest(row) for row in rows],
         "nextCursor": cursor.encode(),
         "hasMore": has_more,
         "isReset": is_reset,
+        "dailyCheckIn": schedule if is_daily_check_in else None,
         "serverTime": get_now().isoformat(timespec="milliseconds"),
     }
 

@@ -66,6 +66,8 @@ class CheckInScan(WorkspaceScoped, Base):
     member_id: Mapped[UUID]
     # The member's role at upload, so that a later demotion does not revert an undo.
     is_by_manager: Mapped[bool]
+    # The event's `is_daily_check_in` at upload, so that changing it does not rescope an undo.
+    is_daily: Mapped[bool]
     device_id: Mapped[str]
     device_name: Mapped[str | None]
     scanned_at: Mapped[datetime]

@@ -21,7 +21,7 @@ blueprint = Blueprint("checkin", __name__)
 @blueprint.arguments(schemas.ScanUploadSchema)
 @blueprint.response(200, schemas.ScanUploadResultSchema)
 def upload_scans(values: Values) -> Values:
-    """Upload up to 500 scans and undos. Uploading one again changes nothing."""
+    """Upload up to 500 scans and undos, with their walk-ins. A repeat changes nothing."""
     return {"results": uploads.upload_scans(values["scans"], get_current_member())}
 
 

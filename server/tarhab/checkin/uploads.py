@@ -1,28 +1,34 @@
 """Stores uploaded scans and derives each guest's check-in from them.
 
-The number of statements does not depend on the number of scans.
+The number of statements depends on the number of new walk-ins, and not on that of scans.
 """
 
 from collections import defaultdict
-from collections.abc import Container, Iterable
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, or_, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import bindparam, or_, select
+from sqlalchemy.dialects.postgresql import insert
 
+from tarhab.checkin.check_ins import (
+    SELECT_STORED_SCANS,
+    CheckIns,
+    get_check_ins,
+    resolve_scans,
+    update_guests,
+)
 from tarhab.checkin.models import CheckInScan, ScanResult, ShownResult
-from tarhab.checkin.resolution import StoredScan, resolve_results
+from tarhab.checkin.resolution import StoredScan
 from tarhab.checkin.scanners import record_scanner_syncs
+from tarhab.checkin.walk_ins import register_walk_ins
 from tarhab.core.clock import get_now
 from tarhab.core.database import db
 from tarhab.core.errors import NotFoundError
 from tarhab.core.records import Values, lock_record
 from tarhab.events.models import Event, EventStatus
 from tarhab.guests.models import Guest, GuestStatus
-from tarhab.guests.revisions import advance_guest_revision
 from tarhab.workspaces.models import Member
 
 # A reported time outside this range comes from a phone whose clock is not set.
@@ -37,7 +43,6 @@ class _Ticket(NamedTuple):
     event_id: UUID
     qr_token: str
     status: GuestStatus
-    checked_in_at: datetime | None
 
 
 @dataclass(frozen=True)
@@ -60,40 +65,8 @@ _INSERT_SCANS = (
     .returning(CheckInScan.id)
     .execution_options(render_nulls=True)
 )
-_SELECT_SCANS = select(*(getattr(CheckInScan, name) for name in StoredScan._fields)).where(
+_SELECT_SCANS = SELECT_STORED_SCANS.where(
     or_(CheckInScan.id.in_(bindparam("scan_ids")), CheckInScan.guest_id.in_(bindparam("guest_ids")))
-)
-_UPDATE_RESULTS = (
-    update(CheckInScan)
-    .where(CheckInScan.id.in_(bindparam("scan_ids")))
-    .values(result=bindparam("new_result"))
-    .execution_options(synchronize_session=False)
-)
-
-# A table with one row per guest, built from one array parameter per column.
-_CHECK_IN_COLUMNS = (
-    Guest.id,
-    Guest.checked_in_at,
-    Guest.checked_in_by,
-    Guest.checked_in_device_name,
-)
-_check_ins = (
-    func.unnest(
-        *(bindparam(f"new_{column.key}", type_=ARRAY(column.type)) for column in _CHECK_IN_COLUMNS)
-    )
-    .table_valued(*(column.key for column in _CHECK_IN_COLUMNS))
-    .render_derived()
-)
-_UPDATE_GUESTS = (
-    update(Guest)
-    .where(Guest.id == _check_ins.c.id)
-    .values(
-        checked_in_at=_check_ins.c.checked_in_at,
-        checked_in_by=_check_ins.c.checked_in_by,
-        checked_in_device_name=_check_ins.c.checked_in_device_name,
-        revision=bindparam("new_revision"),
-    )
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -116,29 +89,20 @@ def _upload_event_scans(event_id: UUID, scans: list[Values], member: Member) -> 
     except NotFoundError:
         return [UploadResult(scan["id"], ScanResult.INVALID, error="not_found") for scan in scans]
 
+    register_walk_ins(event, scans)
     tickets = _load_tickets([scan["qr_token"] for scan in scans])
     now = get_now()
     rows = [_build_row(scan, event, tickets.get(scan["qr_token"]), member, now) for scan in scans]
     inserted_ids = set(db.session.scalars(_INSERT_SCANS, rows))
     record_scanner_syncs(event.id, scans, member)
 
-    event_tickets = {
-        ticket.id: ticket for ticket in tickets.values() if ticket.event_id == event.id
-    }
-    stored_scans = _load_scans([scan["id"] for scan in scans], list(event_tickets))
-    resolved_scans = _resolve_scans(stored_scans, event_tickets)
-    first_scans = _get_first_scans(resolved_scans.values())
-    previous_first_scans = _get_first_scans(
-        scan for scan in stored_scans if scan.id not in inserted_ids
-    )
-    changed_tickets = [
-        ticket
-        for guest_id, ticket in event_tickets.items()
-        if first_scans.get(guest_id) != previous_first_scans.get(guest_id)
-    ]
-    if changed_tickets:
-        _update_guests(event, changed_tickets, first_scans)
-    return [_build_result(scan["id"], resolved_scans, first_scans) for scan in scans]
+    guest_ids = {ticket.id for ticket in tickets.values() if ticket.event_id == event.id}
+    stored_scans = _load_scans([scan["id"] for scan in scans], list(guest_ids))
+    resolved_scans = resolve_scans(event, stored_scans, guest_ids)
+    check_ins = get_check_ins(resolved_scans.values())
+    previous_check_ins = get_check_ins(scan for scan in stored_scans if scan.id not in inserted_ids)
+    update_guests(event, previous_check_ins, check_ins)
+    return [_build_result(scan["id"], resolved_scans, check_ins) for scan in scans]
 
 
 def _load_tickets(qr_tokens: list[str]) -> dict[str, _Ticket]:
@@ -167,6 +131,7 @@ def _build_row(
         "is_wrong_event": is_wrong_event,
         "member_id": member.id,
         "is_by_manager": member.is_manager,
+        "is_daily": event.is_daily_check_in,
         "device_id": scan["device_id"],
         "device_name": scan.get("device_name"),
         "scanned_at": reported_at if MIN_REPORTED_AT < reported_at < now else now,
@@ -184,54 +149,12 @@ def _get_initial_result(shown: ShownResult, event: Event, ticket: _Ticket | None
     return ScanResult(shown)
 
 
-def _resolve_scans(
-    scans: list[StoredScan], guest_ids: Container[UUID | None]
-) -> dict[UUID, StoredScan]:
-    """Store the resolved results of the scans of `guest_ids`, and return all `scans` by id."""
-    scans_by_id = {scan.id: scan for scan in scans}
-    scans_by_guest = defaultdict(list)
-    for scan in scans:
-        if scan.guest_id in guest_ids:
-            scans_by_guest[scan.guest_id].append(scan)
-
-    changed_ids_by_result = defaultdict(list)
-    for guest_scans in scans_by_guest.values():
-        for scan_id, result in resolve_results(guest_scans).items():
-            if result != scans_by_id[scan_id].result:
-                scans_by_id[scan_id] = scans_by_id[scan_id]._replace(result=result)
-                changed_ids_by_result[result].append(scan_id)
-    for result, scan_ids in changed_ids_by_result.items():
-        db.session.execute(_UPDATE_RESULTS, {"scan_ids": scan_ids, "new_result": result})
-    return scans_by_id
-
-
-def _get_first_scans(scans: Iterable[StoredScan]) -> dict[UUID | None, StoredScan]:
-    return {scan.guest_id: scan for scan in scans if scan.result == ScanResult.OK}
-
-
-def _update_guests(
-    event: Event, tickets: list[_Ticket], first_scans: dict[UUID | None, StoredScan]
-) -> None:
-    scans = [first_scans.get(ticket.id) for ticket in tickets]
-    parameters = {
-        "new_id": [ticket.id for ticket in tickets],
-        "new_checked_in_at": [scan and scan.scanned_at for scan in scans],
-        "new_checked_in_by": [scan and scan.member_id for scan in scans],
-        "new_checked_in_device_name": [scan and scan.device_name for scan in scans],
-        "new_revision": advance_guest_revision(event),
-    }
-    event.arrived_count += sum(
-        (ticket.id in first_scans) - (ticket.checked_in_at is not None) for ticket in tickets
-    )
-    db.session.execute(_UPDATE_GUESTS, parameters)
-
-
 def _build_result(
-    scan_id: UUID, scans: dict[UUID, StoredScan], first_scans: dict[UUID | None, StoredScan]
+    scan_id: UUID, scans: dict[UUID, StoredScan], check_ins: CheckIns
 ) -> UploadResult:
     scan = scans.get(scan_id)
     if scan is None:
         return UploadResult(scan_id, ScanResult.INVALID, error="id_in_use")
-    first_scan = first_scans.get(scan.guest_id)
-    checked_in_at = first_scan.scanned_at if first_scan else None
+    check_in = check_ins.get(scan.guest_id)
+    checked_in_at = check_in.first.scanned_at if check_in else None
     return UploadResult(scan_id, scan.result, scan.guest_id, checked_in_at)

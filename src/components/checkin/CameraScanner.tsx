@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GuestCacheSnapshot } from '../../offline/checkin/EventCheckIn';
 import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, radius, spacing } from '../../theme';
-import { AppText, Icon, Touchable } from '../ui';
+import { AppText, Icon, Row, Touchable } from '../ui';
 import { layoutStyles } from '../ui/layout';
 import GuestListAge from './GuestListAge';
 import GuestListNotice from './GuestListNotice';
@@ -33,6 +33,7 @@ type Props = {
   isPaused: boolean;
   onCameraError: (error: Error) => void;
   onFindGuest: () => void;
+  onAddWalkIn: () => void;
   onEditDeviceName: () => void;
 };
 
@@ -45,6 +46,7 @@ export default function CameraScanner({
   isPaused,
   onCameraError,
   onFindGuest,
+  onAddWalkIn,
   onEditDeviceName,
 }: Props) {
   const { t } = useTranslation();
@@ -92,10 +94,20 @@ export default function CameraScanner({
             </View>
           )}
         </View>
-        <Touchable onPress={onFindGuest} style={styles.search}>
-          <Icon name="magnify" />
-          <AppText style={layoutStyles.fill}>{t('checkin.scanner.search')}</AppText>
-        </Touchable>
+        <Row style={styles.actions}>
+          <Touchable onPress={onFindGuest} style={[styles.action, layoutStyles.fill]}>
+            <Icon name="magnify" />
+            <AppText style={layoutStyles.fill}>{t('checkin.scanner.search')}</AppText>
+          </Touchable>
+          <Touchable
+            aria-label={t('checkin.walk_in.title')}
+            onPress={onAddWalkIn}
+            style={styles.action}
+          >
+            <Icon name="account-plus-outline" />
+            <AppText>{t('checkin.walk_in.button')}</AppText>
+          </Touchable>
+        </Row>
         <GuestListAge cache={cache} />
       </ScrollView>
     </View>
@@ -115,7 +127,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.summaryCard,
     backgroundColor: colors.scrim,
   },
-  search: {
+  actions: { alignItems: 'stretch' },
+  action: {
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

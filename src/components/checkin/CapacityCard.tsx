@@ -18,7 +18,7 @@ const RING_CENTER = RING_SIZE / 2;
 type Props = { figures: LiveFigures };
 
 export default function CapacityCard({ figures }: Props) {
-  const { capacity, arrivedCount, registeredCount } = figures;
+  const { capacity, arrivedCount, registeredCount, isTodayOnly } = figures;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isRtl } = useServices().layoutDirection;
@@ -26,7 +26,9 @@ export default function CapacityCard({ figures }: Props) {
   const share = arrivedCount / capacity;
   const ring = { cx: RING_CENTER, cy: RING_CENTER, r: RING_RADIUS, strokeWidth: RING_WIDTH };
   const arrived = formatNumber(arrivedCount);
-  const arrivedLabel = t('checkin.command_center.arrived', { count: arrivedCount });
+  const arrivedLabel = t(`checkin.command_center.${isTodayOnly ? 'arrived_today' : 'arrived'}`, {
+    count: arrivedCount,
+  });
 
   return (
     <Card>

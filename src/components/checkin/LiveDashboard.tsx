@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { Card, EmptyState, StatTiles } from '../ui';
 import ArrivalsCard from './ArrivalsCard';
 import CapacityCard from './CapacityCard';
+import OverCapacityList from './OverCapacityList';
 import ScanList from './ScanList';
 import ScannersSheet from './ScannersSheet';
 
@@ -30,7 +31,9 @@ export default function LiveDashboard({ eventId, timeZone, figures }: Props) {
           <EmptyState
             compact
             icon="door-open"
-            title={t('checkin.command_center.empty_title')}
+            title={t(
+              `checkin.command_center.${figures.isTodayOnly ? 'empty_today_title' : 'empty_title'}`,
+            )}
             message={t('checkin.command_center.empty_message')}
             action={{
               icon: 'qrcode-scan',
@@ -59,6 +62,11 @@ export default function LiveDashboard({ eventId, timeZone, figures }: Props) {
             onPress: figures.scanners.length > 0 ? () => setScannersVisible(true) : undefined,
           },
         ]}
+      />
+      <OverCapacityList
+        walkIns={figures.overCapacityWalkIns}
+        eventId={eventId}
+        timeZone={timeZone}
       />
       <ScanList
         title={t('checkin.command_center.cancelled_admissions')}

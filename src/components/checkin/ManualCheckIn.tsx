@@ -22,6 +22,7 @@ type Props = {
   problem: CameraProblem;
   onResolveProblem: () => void;
   onCheckIn: (guest: CachedGuest) => void;
+  onAddWalkIn: () => void;
   onEditDeviceName: () => void;
 };
 
@@ -33,6 +34,7 @@ export default function ManualCheckIn({
   problem,
   onResolveProblem,
   onCheckIn,
+  onAddWalkIn,
   onEditDeviceName,
 }: Props) {
   const { t } = useTranslation();
@@ -44,13 +46,23 @@ export default function ManualCheckIn({
       header={
         <ScreenHeader
           title={t('checkin.title')}
-          subtitle={t('checkin.scanner.arrived', arrivals)}
+          subtitle={t(
+            `checkin.scanner.${cache.isTodayOnly ? 'arrived_today' : 'arrived'}`,
+            arrivals,
+          )}
           actions={
-            <IconButton
-              icon="cellphone-cog"
-              label={t('checkin.device.title')}
-              onPress={onEditDeviceName}
-            />
+            <>
+              <IconButton
+                icon="account-plus-outline"
+                label={t('checkin.walk_in.title')}
+                onPress={onAddWalkIn}
+              />
+              <IconButton
+                icon="cellphone-cog"
+                label={t('checkin.device.title')}
+                onPress={onEditDeviceName}
+              />
+            </>
           }
         />
       }

@@ -11,7 +11,9 @@ import { radius, spacing, useTheme, type ColorName } from '../../theme';
 import { usePrintBadge } from '../badges/usePrintBadge';
 import { AppText, Icon, Row, type IconName } from '../ui';
 import { layoutStyles } from '../ui/layout';
+import PartyCheckIn from './PartyCheckIn';
 import ScanResultButton from './ScanResultButton';
+import ScanResultMarks from './ScanResultMarks';
 import { useOutcomeText } from './useOutcomeText';
 import { getFeedbackKind, type ScanSession, type ShownOutcome } from './useScanSession';
 
@@ -41,6 +43,8 @@ export default function ScanResultCard({ outcome, event, cache, session, onFindG
   const guest = 'guest' in outcome ? cache.getGuest(outcome.guest.id) : undefined;
   const isAdmitted = outcome.kind === 'ok' || outcome.kind === 'duplicate';
   const paymentNote = isAdmitted && guest?.paymentDue ? t('checkin.result.payment_due') : '';
+  const marks = isAdmitted ? [guest?.isVip && t('checkin.result.vip'), guest?.note] : [];
+  const announcement = [verdict, title, ...marks, paymentNote].filter(Boolean).join('. ');
 
   // The movement marks a new result when it has the same color as the previous one.
   const scale = useSharedValue(0.94);
@@ -48,8 +52,8 @@ export default function ScanResultCard({ outcome, event, cache, session, onFindG
   useEffect(() => scale.set(withTiming(1, { duration: 140 })), [scale]);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${verdict}. ${title}. ${paymentNote}`);
-  }, [verdict, title, paymentNote]);
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   return (
     <Animated.View
@@ -69,6 +73,7 @@ export default function ScanResultCard({ outcome, event, cache, session, onFindG
         </AppText>
         {detail ? <AppText color={color}>{detail}</AppText> : null}
       </View>
+      {guest && isAdmitted && <ScanResultMarks guest={guest} />}
       {paymentNote ? (
         <Row style={[styles.payment, { backgroundColor: colors.black }]}>
           <Icon name="cash" size={26} color="scanWarning" />
@@ -77,6 +82,13 @@ export default function ScanResultCard({ outcome, event, cache, session, onFindG
           </AppText>
         </Row>
       ) : null}
+      {guest && isAdmitted && (
+        <PartyCheckIn
+          party={cache.listParty(guest)}
+          color={color}
+          onCheckIn={session.checkInParty}
+        />
+      )}
       <Row style={styles.actions}>
         {guest &&
           (outcome.kind === 'ok' && session.canUndo(guest) ? (

@@ -15,6 +15,7 @@ import ScanResultCard from './ScanResultCard';
 import { useCameraAccess } from './useCameraAccess';
 import { useScannerHeartbeat } from './useScannerHeartbeat';
 import { useScanSession } from './useScanSession';
+import WalkInSheet from './WalkInSheet';
 
 type Props = { event: Event };
 
@@ -24,7 +25,7 @@ export default function Scanner({ event }: Props) {
   const cache = useGuestCache(event.id, { isLive: true });
   const session = useScanSession(event.id);
   const camera = useCameraAccess();
-  const [openSheet, setOpenSheet] = useState<'search' | 'deviceName' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'search' | 'deviceName' | 'walkIn' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   // Loads the ticket type names now, because a result may first be shown offline.
@@ -55,6 +56,7 @@ export default function Scanner({ event }: Props) {
             isPaused={openSheet !== null}
             onCameraError={camera.reportFailure}
             onFindGuest={() => setOpenSheet('search')}
+            onAddWalkIn={() => setOpenSheet('walkIn')}
             onEditDeviceName={() => setOpenSheet('deviceName')}
           />
         </ThemeProvider>
@@ -66,6 +68,7 @@ export default function Scanner({ event }: Props) {
           problem={camera.state}
           onResolveProblem={camera.resolveProblem}
           onCheckIn={session.checkInGuest}
+          onAddWalkIn={() => setOpenSheet('walkIn')}
           onEditDeviceName={() => setOpenSheet('deviceName')}
         />
       )}
@@ -85,6 +88,14 @@ export default function Scanner({ event }: Props) {
           }}
         />
       </Sheet>
+      {openSheet === 'walkIn' && (
+        <WalkInSheet
+          event={event}
+          counts={cache.counts}
+          onRegister={session.admitWalkIn}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'deviceName' && <DeviceNameSheet onClose={closeSheet} />}
     </>
   );

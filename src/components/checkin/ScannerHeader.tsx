@@ -20,7 +20,7 @@ type Props = {
 
 export default function ScannerHeader({
   capacity,
-  cache: { counts, unsyncedCount },
+  cache: { counts, isTodayOnly, unsyncedCount },
   isTorchOn,
   onToggleTorch,
   onEditDeviceName,
@@ -36,7 +36,10 @@ export default function ScannerHeader({
       ? t('checkin.scanner.unsynced', { count: unsyncedCount })
       : t('checkin.scanner.all_synced'),
   ]);
-  const arrivals = t('checkin.scanner.arrived', { arrived: counts.checkedIn, capacity });
+  const arrivals = t(`checkin.scanner.${isTodayOnly ? 'arrived_today' : 'arrived'}`, {
+    arrived: counts.checkedIn,
+    capacity,
+  });
 
   return (
     <Row style={styles.header}>
@@ -57,6 +60,7 @@ export default function ScannerHeader({
           <AppText variant="title" color="textSecondary" style={styles.capacity}>
             {t('checkin.scanner.capacity', { capacity })}
           </AppText>
+          {isTodayOnly && <AppText color="textSecondary">{t('checkin.scanner.today')}</AppText>}
         </AppText>
         <AppText variant="small" align="center" numberOfLines={2}>
           {status}

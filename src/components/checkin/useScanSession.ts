@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createCodeFilter } from '../../offline/checkin/createCodeFilter';
-import type { CachedGuest, ScanOutcome } from '../../offline/checkin/types';
+import type { CachedGuest, ScanOutcome, WalkInDetails } from '../../offline/checkin/types';
 import { useCheckIn } from '../../offline/checkin/useCheckIn';
 import type { ScanFeedbackKind } from '../../services/ScanFeedback';
 import { useServices } from '../../services/ServicesContext';
@@ -23,7 +23,7 @@ export function useScanSession(eventId: string) {
   const { t } = useTranslation();
   const { scanFeedback, crashReporter } = useServices();
   const showToast = useToast();
-  const { scanCode, checkIn, undoCheckIn, canUndo } = useCheckIn(eventId);
+  const { scanCode, checkIn, registerWalkIn, undoCheckIn, canUndo } = useCheckIn(eventId);
   const [isNewScan] = useState(createCodeFilter);
   const [result, setResult] = useState<{ id: number; outcome: ShownOutcome } | null>(null);
   const [decidingCount, setDecidingCount] = useState(0);
@@ -60,6 +60,24 @@ export function useScanSession(eventId: string) {
     if (isNewTap(guest.id, Date.now())) void showOutcome(checkIn(guest));
   }
 
+  /** The scanned guest's result stays on screen, and shows the party's new count. */
+  async function checkInParty(guests: CachedGuest[]) {
+    try {
+      await Promise.all(guests.map(checkIn));
+      scanFeedback.playHaptic('success');
+    } catch {
+      showToast(t('checkin.list.storage_full'), 'danger');
+    }
+  }
+
+  /** Rejects if storage is full, so that the form keeps its input. */
+  async function admitWalkIn(details: WalkInDetails) {
+    const outcome = await registerWalkIn(details).catch((error: unknown) => {
+      throw new Error(t('checkin.list.storage_full'), { cause: error });
+    });
+    await showOutcome(Promise.resolve(outcome));
+  }
+
   async function undoGuest(guest: CachedGuest) {
     try {
       await undoCheckIn(guest);
@@ -71,7 +89,16 @@ export function useScanSession(eventId: string) {
     }
   }
 
-  return { result, isDeciding: decidingCount > 0, readCode, checkInGuest, undoGuest, canUndo };
+  return {
+    result,
+    isDeciding: decidingCount > 0,
+    readCode,
+    checkInGuest,
+    checkInParty,
+    admitWalkIn,
+    undoGuest,
+    canUndo,
+  };
 }
 
 export type ScanSession = ReturnType<typeof useScanSession>;

@@ -17,6 +17,7 @@ import {
 } from '../../stores/storageScope';
 import { generateId } from '../../utils/ids';
 import { CheckInContext } from './CheckInContext';
+import { generateToken } from './generateToken';
 import { WorkspaceCheckIn } from './WorkspaceCheckIn';
 
 const UPLOAD_RETRY_INTERVAL_MS = 5_000;
@@ -51,6 +52,7 @@ function createCheckIn({ fileStorage, crashReporter }: Services, scope: StorageS
     getAuthor,
     getDeviceTime: () => Date.now(),
     generateId,
+    generateToken,
     onPendingCountChange: (count) => isOpen() && reportPendingCount(scope, 'scans', count),
     reportError: (error) => isOpen() && crashReporter.recordError(error),
   });

@@ -1,5 +1,6 @@
 import { GuestCache } from './GuestCache';
 import type { GuestFileStorage } from './GuestFiles';
+import { identifyCode } from './identifyCode';
 import type { ScanQueue } from './ScanQueue';
 import { decideScan } from './scanRules';
 import type { ServerClock } from './ServerClock';
@@ -11,14 +12,13 @@ import type {
   GuestFilter,
   GuestListStatus,
   QueuedScan,
+  QueuedWalkIn,
   ScanOutcome,
-  TicketLookup,
+  WalkInDetails,
 } from './types';
+import { buildWalkInGuest } from './walkIns';
 
-const LOOKUP_TIMEOUT_MS = 2_000;
 const MAX_CODE_LENGTH = 200;
-/** Text that cannot be a token, such as a URL, is refused without asking the server. */
-const TOKEN_PATTERN = /^[\w-]{1,64}$/;
 
 export type ScanAuthor = Pick<QueuedScan, 'deviceId' | 'deviceName' | 'memberId' | 'memberName'>;
 
@@ -32,6 +32,7 @@ export interface EventCheckInDependencies {
   loadSharedState(): Promise<void>;
   getAuthor(): ScanAuthor;
   generateId(): string;
+  generateToken(): string;
   reportError(error: unknown): void;
 }
 
@@ -39,6 +40,8 @@ export interface EventCheckInDependencies {
 export interface GuestCacheSnapshot {
   status: GuestListStatus;
   counts: GuestCounts;
+  /** Whether `counts` and the guests' check-ins cover today only. */
+  isTodayOnly: boolean;
   /** When the list was last current, by the phone's clock. */
   syncedAt: number | null;
   unsyncedCount: number;
@@ -50,6 +53,7 @@ export interface GuestCacheSnapshot {
   hasStorageError: boolean;
   listGuests(filter: GuestFilter, search: string): CachedGuest[];
   getGuest(guestId: string): CachedGuest | undefined;
+  listParty(guest: CachedGuest): CachedGuest[];
   listQueuedScans(qrToken: string): readonly QueuedScan[];
   /** Resolves after a sync that started after the call. It never rejects; see `error`. */
   sync(): Promise<void>;
@@ -112,7 +116,7 @@ export class EventCheckIn {
     const readNumber = ++this.readCount;
     await this.load();
     if (!this.cache.findGuest(code)) {
-      const refusal = await this.identifyCode(code);
+      const refusal = await identifyCode(this.dependencies.api, this.eventId, this.cache, code);
       if (readNumber !== this.readCount) return null;
       if (refusal?.kind === 'list_incomplete') return refusal;
       if (refusal) {
@@ -132,11 +136,23 @@ export class EventCheckIn {
     });
   }
 
+  /** Registers a guest under a new token and checks them in, as one queued scan. */
+  registerWalkIn(details: WalkInDetails): Promise<ScanOutcome> {
+    const { generateId, generateToken } = this.dependencies;
+    return this.runInOrder(async () => {
+      const qrToken = generateToken();
+      const walkIn = { ...details, id: generateId() };
+      await this.recordScan(qrToken, 'ok', { walkIn });
+      return { kind: 'ok', guest: buildWalkInGuest(qrToken, walkIn) };
+    });
+  }
+
   undoCheckIn({ qrToken }: Pick<CachedGuest, 'qrToken'>): Promise<void> {
     return this.runInOrder(async () => {
       const checkedInAt = this.cache.findGuest(qrToken)?.checkedInAt;
+      if (!checkedInAt) return;
       // The undo must follow the check-in, even if another phone's clock runs ahead.
-      if (checkedInAt) await this.recordScan(qrToken, 'undo', Date.parse(checkedInAt) + 1);
+      await this.recordScan(qrToken, 'undo', { minTime: Date.parse(checkedInAt) + 1 });
     });
   }
 
@@ -159,7 +175,7 @@ export class EventCheckIn {
     await this.dependencies.loadSharedState();
     const cache = this.createCache();
     const queuedScans = this.dependencies.queue.listPending(this.eventId);
-    await cache.load(queuedScans);
+    await cache.load(queuedScans, this.dependencies.clock.getTime());
     this.cache = cache;
     this.publish();
   }
@@ -190,31 +206,13 @@ export class EventCheckIn {
     this.publish();
   }
 
-  /** Asks the server about an unknown code. Resolves to null once its guest is in the cache. */
-  private async identifyCode(code: string): Promise<ScanOutcome | null> {
-    if (!TOKEN_PATTERN.test(code)) return { kind: 'invalid' };
-    const lookup = await this.lookUpTicket(code);
-    if (lookup?.guest) this.cache.addLateGuest(lookup.guest);
-    if (this.cache.findGuest(code)) return null;
-    if (lookup?.otherEventName) return { kind: 'wrong_event', eventName: lookup.otherEventName };
-    if (lookup) return { kind: 'invalid' };
-    return { kind: this.cache.status === 'ready' ? 'not_in_list' : 'list_incomplete' };
-  }
-
-  /** Resolves to null when the server does not answer within `LOOKUP_TIMEOUT_MS`. */
-  private lookUpTicket(code: string): Promise<TicketLookup | null> {
-    return new Promise((resolve) => {
-      const timeout = setTimeout(() => resolve(null), LOOKUP_TIMEOUT_MS);
-      void this.dependencies.api
-        .lookUpTicket(this.eventId, code)
-        .then(resolve, () => resolve(null))
-        .finally(() => clearTimeout(timeout));
-    });
-  }
-
   /** Runs `record` after the previous one, so that each decision sees the scans before it. */
   private runInOrder<Result>(record: () => Promise<Result>): Promise<Result> {
-    const recording = this.lastRecording.then(() => this.load()).then(record);
+    const recording = this.lastRecording.then(async () => {
+      await this.load();
+      this.cache.updateDay(this.dependencies.clock.getTime());
+      return record();
+    });
     this.lastRecording = recording.catch(() => undefined);
     return recording;
   }
@@ -227,7 +225,11 @@ export class EventCheckIn {
     return outcome;
   }
 
-  private async recordScan(qrToken: string, result: QueuedScan['result'], minTime = 0) {
+  private async recordScan(
+    qrToken: string,
+    result: QueuedScan['result'],
+    { minTime = 0, walkIn }: { minTime?: number; walkIn?: QueuedWalkIn } = {},
+  ) {
     const { queue, clock, generateId, getAuthor } = this.dependencies;
     const previousScan = this.cache.listScans(qrToken).at(-1);
     const previousTime = previousScan ? Date.parse(previousScan.scannedAt) : 0;
@@ -240,6 +242,7 @@ export class EventCheckIn {
       scannedAt: new Date(time).toISOString(),
       qrToken,
       result,
+      walkIn: walkIn ?? previousScan?.walkIn,
     };
     await queue.add(scan);
     this.cache.addScan(scan);
@@ -258,16 +261,19 @@ export class EventCheckIn {
       ...this.syncState,
       status: cache.status,
       counts: cache.getCounts(),
+      isTodayOnly: cache.isTodayOnly,
       syncedAt: cache.syncedAt,
       unsyncedCount: this.dependencies.queue.countPending(this.eventId),
       listGuests: (filter, search) => cache.listGuests(filter, search),
       getGuest: (guestId) => cache.getGuest(guestId),
+      listParty: (guest) => cache.listParty(guest),
       listQueuedScans: (qrToken) => cache.listScans(qrToken),
       sync: () => this.sync(),
     };
   }
 
   private publish(): void {
+    this.cache.updateDay(this.dependencies.clock.getTime());
     this.snapshot = this.createSnapshot();
     this.listeners.forEach((listener) => listener());
   }

@@ -1,6 +1,8 @@
-import { GuestFiles, type GuestFileStorage } from './GuestFiles';
+import { TodayTracker } from './checkInDays';
+import { GuestFiles, NO_PROGRESS, type GuestFileStorage } from './GuestFiles';
 import { GuestIndex } from './GuestIndex';
-import { applyScan } from './scanRules';
+import { PartyIndex } from './PartyIndex';
+import { applyScans } from './scanRules';
 import { toCachedGuest } from './toCachedGuest';
 import type {
   CachedGuest,
@@ -11,15 +13,22 @@ import type {
   QueuedScan,
   SyncedGuest,
 } from './types';
+import { buildWalkInGuest } from './walkIns';
 
 /** A sync that finds no change saves its time at most this often. */
 const IDLE_SAVE_INTERVAL_MS = 60_000;
+const NO_SCANS: readonly QueuedScan[] = [];
 
 /** An event's guests: the server's list from `GuestFiles`, with this phone's scans applied. */
 export class GuestCache {
   private readonly files: GuestFiles;
   private readonly index = new GuestIndex();
   private readonly scansByToken = new Map<string, QueuedScan[]>();
+  private readonly parties = new PartyIndex();
+  /** The tokens of queued walk-ins, by guest id. */
+  private readonly walkInTokens = new Map<string, string>();
+  private readonly todayTracker = new TodayTracker();
+  private todayStart: string | null = null;
   private savedProgress: GuestFiles['progress'];
   private isLoaded = false;
 
@@ -28,9 +37,10 @@ export class GuestCache {
     this.savedProgress = this.files.progress;
   }
 
-  async load(queuedScans: readonly QueuedScan[]): Promise<void> {
+  async load(queuedScans: readonly QueuedScan[], now: number): Promise<void> {
     await this.files.load();
-    this.files.forEachGuest((guest) => this.index.putGuest(guest));
+    this.todayStart = this.todayTracker.getTodayStart(this.files.progress.dailyCheckIn, now);
+    this.files.forEachGuest((guest) => this.indexGuest(guest));
     queuedScans.forEach((scan) => this.addScan(scan));
     this.savedProgress = this.files.progress;
     this.isLoaded = true;
@@ -50,6 +60,19 @@ export class GuestCache {
     return this.files.progress.syncedAt;
   }
 
+  get isTodayOnly(): boolean {
+    return this.todayStart !== null;
+  }
+
+  /** Moves to the check-in day of `now`, by the server's clock. */
+  updateDay(now: number): void {
+    const todayStart = this.todayTracker.getTodayStart(this.files.progress.dailyCheckIn, now);
+    if (todayStart === this.todayStart) return;
+    this.todayStart = todayStart;
+    this.files.forEachGuest((guest) => guest.checkedInAt && this.indexGuest(guest));
+    this.scansByToken.forEach((_scans, qrToken) => this.indexTicket(qrToken));
+  }
+
   getCounts(): GuestCounts {
     return this.index.getCounts();
   }
@@ -59,8 +82,16 @@ export class GuestCache {
   }
 
   getGuest(guestId: string): CachedGuest | undefined {
-    const storedGuest = this.files.getGuest(guestId);
-    return storedGuest && this.index.findGuest(storedGuest.qrToken);
+    const qrToken = this.files.getGuest(guestId)?.qrToken ?? this.walkInTokens.get(guestId);
+    return qrToken === undefined ? undefined : this.index.findGuest(qrToken);
+  }
+
+  /** The host and the companions of `guest`'s party, `guest` included, unless cancelled. */
+  listParty(guest: CachedGuest): CachedGuest[] {
+    return this.parties
+      .listPartyIds(guest)
+      .flatMap((guestId) => this.getGuest(guestId) ?? [])
+      .filter(({ status }) => status === 'registered');
   }
 
   listGuests(filter: GuestFilter, search: string): CachedGuest[] {
@@ -69,10 +100,11 @@ export class GuestCache {
 
   /** The scans of `qrToken` that the server's list does not reflect yet, oldest first. */
   listScans(qrToken: string): readonly QueuedScan[] {
-    return this.scansByToken.get(qrToken) ?? [];
+    return this.scansByToken.get(qrToken) ?? NO_SCANS;
   }
 
   addScan(scan: QueuedScan): void {
+    if (scan.walkIn) this.walkInTokens.set(scan.walkIn.id, scan.qrToken);
     this.setScans(scan.qrToken, [...this.listScans(scan.qrToken), scan]);
   }
 
@@ -90,7 +122,8 @@ export class GuestCache {
   }
 
   /** Changes memory only; `save` writes the result. */
-  applyChanges({ items, nextCursor, hasMore, isReset }: GuestChanges, now: number): void {
+  applyChanges(changes: GuestChanges, now: number): void {
+    const { items, nextCursor, hasMore, isReset, dailyCheckIn } = changes;
     if (isReset) this.files.markAllStale();
     const obsoleteTokens: string[] = [];
     for (const guest of items) {
@@ -107,10 +140,10 @@ export class GuestCache {
     this.index.deleteGuests(obsoleteTokens);
 
     if (hasMore) {
-      this.files.progress = { ...this.files.progress, cursor: nextCursor };
+      this.files.progress = { ...this.files.progress, cursor: nextCursor, dailyCheckIn };
     } else {
       this.deleteStaleGuests();
-      this.files.progress = { cursor: nextCursor, isComplete: true, syncedAt: now };
+      this.files.progress = { cursor: nextCursor, isComplete: true, syncedAt: now, dailyCheckIn };
     }
   }
 
@@ -118,15 +151,16 @@ export class GuestCache {
   clear(): void {
     this.files.markAllStale();
     this.deleteStaleGuests();
-    this.files.progress = { cursor: null, isComplete: false, syncedAt: null };
+    this.files.progress = NO_PROGRESS;
   }
 
   async save(): Promise<void> {
     const { progress } = this.files;
-    const { cursor, isComplete, syncedAt } = this.savedProgress;
+    const { cursor, isComplete, syncedAt, dailyCheckIn } = this.savedProgress;
     const isCurrent =
       progress.cursor === cursor &&
       progress.isComplete === isComplete &&
+      JSON.stringify(progress.dailyCheckIn) === JSON.stringify(dailyCheckIn) &&
       Math.abs((progress.syncedAt ?? 0) - (syncedAt ?? 0)) < IDLE_SAVE_INTERVAL_MS;
     if (isCurrent && !this.files.hasUnsavedGuests) return;
     await this.files.save();
@@ -149,12 +183,24 @@ export class GuestCache {
     } else {
       this.scansByToken.delete(qrToken);
     }
+    this.indexTicket(qrToken);
+  }
+
+  /** Indexes the server's guest for `qrToken`, or else the walk-in that its scans carry. */
+  private indexTicket(qrToken: string): void {
     const guestId = this.index.findGuest(qrToken)?.id;
-    const storedGuest = guestId && this.files.getGuest(guestId);
-    if (storedGuest) this.indexGuest(storedGuest);
+    const walkIn = this.listScans(qrToken)[0]?.walkIn;
+    const storedGuest = guestId === undefined ? undefined : this.files.getGuest(guestId);
+    const guest = storedGuest ?? (walkIn && buildWalkInGuest(qrToken, walkIn));
+    if (guest) {
+      this.indexGuest(guest);
+    } else {
+      this.index.deleteGuests([qrToken]);
+    }
   }
 
   private indexGuest(guest: CachedGuest): void {
-    this.index.putGuest(this.listScans(guest.qrToken).reduce(applyScan, guest));
+    this.parties.addGuest(guest);
+    this.index.putGuest(applyScans(guest, this.listScans(guest.qrToken), this.todayStart));
   }
 }

@@ -1,9 +1,9 @@
 import type { FileStorage } from '../../services/FileStorage';
 import { parseJson } from './parseJson';
-import type { CachedGuest } from './types';
+import type { CachedGuest, DailyCheckIn } from './types';
 
 /** Increment it when `CachedGuest` gains a field, so that phones download their lists again. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const SEGMENT_SIZE = 500;
 const MANIFEST_NAME = 'manifest.json';
 
@@ -24,7 +24,16 @@ interface SyncProgress {
   /** Whether a full download has finished. */
   isComplete: boolean;
   syncedAt: number | null;
+  /** The rule by which the server derived the guests' check-ins. */
+  dailyCheckIn: DailyCheckIn | null;
 }
+
+export const NO_PROGRESS: SyncProgress = {
+  cursor: null,
+  isComplete: false,
+  syncedAt: null,
+  dailyCheckIn: null,
+};
 
 interface Manifest extends SyncProgress {
   version: number;
@@ -39,7 +48,7 @@ interface Manifest extends SyncProgress {
  * manifest is written last, so its cursor is never ahead of the segments.
  */
 export class GuestFiles {
-  progress: SyncProgress = { cursor: null, isComplete: false, syncedAt: null };
+  progress = NO_PROGRESS;
 
   private readonly rows = new Map<string, { guest: CachedGuest; segment: Segment }>();
   private readonly dirtySegments = new Set<Segment>();
@@ -68,11 +77,12 @@ export class GuestFiles {
     }
 
     if (manifest && isIntact) {
-      const { cursor, isComplete, syncedAt, firstFreshSegmentId } = manifest;
-      this.progress = { cursor, isComplete, syncedAt };
+      const { cursor, isComplete, syncedAt, dailyCheckIn, firstFreshSegmentId } = manifest;
+      this.progress = { cursor, isComplete, syncedAt, dailyCheckIn };
       this.firstFreshSegmentId = firstFreshSegmentId;
       this.nextSegmentId = Math.max(this.nextSegmentId, firstFreshSegmentId);
     } else {
+      this.progress = { ...NO_PROGRESS, dailyCheckIn: manifest?.dailyCheckIn ?? null };
       this.markAllStale();
     }
   }

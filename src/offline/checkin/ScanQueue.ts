@@ -35,6 +35,10 @@ export class ScanQueue {
     return this.getEventScans(eventId).size;
   }
 
+  hasPendingWalkIns(): boolean {
+    return this.listEventIds().some((id) => this.listPending(id).some((scan) => scan.walkIn));
+  }
+
   /** The events that have a scan in storage. */
   listEventIds(): string[] {
     const pendingIds = [...this.pendingScans.keys()].filter((id) => this.countPending(id) > 0);

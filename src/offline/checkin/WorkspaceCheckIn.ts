@@ -18,6 +18,7 @@ export interface WorkspaceCheckInOptions {
   getAuthor(): Omit<ScanAuthor, 'deviceId'>;
   getDeviceTime(): number;
   generateId(): string;
+  generateToken(): string;
   onPendingCountChange(count: number): void;
   reportError(error: unknown): void;
 }
@@ -51,6 +52,13 @@ export class WorkspaceCheckIn {
   async syncQueuedScans(): Promise<void> {
     await this.load();
     await Promise.all(this.queue.listEventIds().map((eventId) => this.getEvent(eventId).sync()));
+  }
+
+  /** Resolves to whether the server now has every walk-in, as a write that names one needs. */
+  async uploadWalkIns(): Promise<boolean> {
+    await this.load();
+    if (this.queue.hasPendingWalkIns()) await this.syncQueuedScans();
+    return !this.queue.hasPendingWalkIns();
   }
 
   /** Syncs every event that is on screen or has queued scans, as after a reconnection. */

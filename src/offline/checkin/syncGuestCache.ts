@@ -2,7 +2,7 @@ import type { ApiError } from '../../api/ApiError';
 import type { GuestCache } from './GuestCache';
 import type { ScanQueue } from './ScanQueue';
 import type { ServerClock } from './ServerClock';
-import type { CheckInApi, GuestChanges, QueuedScan } from './types';
+import type { CheckInApi, GuestChanges, QueuedScan, UploadedScan } from './types';
 
 const MAX_UPLOAD_SIZE = 500;
 
@@ -48,15 +48,18 @@ async function uploadQueuedScans({ eventId, api, queue, signal }: SyncContext) {
   for (let start = 0; start < scans.length; start += MAX_UPLOAD_SIZE) {
     const batch = scans.slice(start, start + MAX_UPLOAD_SIZE);
     try {
-      await api.uploadScans(
-        batch.map(({ memberId, memberName, ...scan }) => scan),
-        signal,
-      );
+      await api.uploadScans(batch.map(toUploadedScan), signal);
     } catch (error) {
       return { uploadedScans: scans.slice(0, start), uploadError: error as ApiError };
     }
   }
   return { uploadedScans: scans, uploadError: null };
+}
+
+function toUploadedScan({ memberId, memberName, walkIn, ...scan }: QueuedScan): UploadedScan {
+  if (!walkIn) return scan;
+  const { paymentDue, ...uploadedWalkIn } = walkIn;
+  return { ...scan, walkIn: uploadedWalkIn };
 }
 
 async function downloadChanges(context: SyncContext): Promise<void> {

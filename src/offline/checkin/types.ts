@@ -1,16 +1,25 @@
-import type { RequestBody, Schemas } from '../../api/sendRequest';
+import type { Schemas } from '../../api/sendRequest';
 
 export type SyncedGuest = Schemas['SyncedGuest'];
+/** With daily check-in, the `checkedIn` fields are null until the guest's first scan of today. */
 export type CachedGuest = SyncedGuest & { searchText: string };
 export type GuestChanges = Schemas['GuestChanges'];
+export type DailyCheckIn = Schemas['DailyCheckIn'];
 export type TicketLookup = Schemas['TicketLookupResult'];
 export type ScannerDevice = Required<Schemas['ScannerReport']>;
-export type UploadedScan = Required<RequestBody<'post', '/scans/sync'>['scans'][number]>;
+type WalkIn = Required<Schemas['WalkIn']>;
+export type UploadedScan = Required<Omit<Schemas['UploadedScan'], 'walkIn'>> & { walkIn?: WalkIn };
+
+/** `paymentDue` is shown on this phone until the server has the guest. */
+export type QueuedWalkIn = WalkIn & { paymentDue: boolean };
+export type WalkInDetails = Omit<QueuedWalkIn, 'id'>;
 
 /** A scan or an undo, with the names that this phone shows until the server has it. */
 export interface QueuedScan extends UploadedScan {
   memberId: string;
   memberName: string;
+  /** On every scan of a walk-in until the server has the guest, so upload order has no effect. */
+  walkIn?: QueuedWalkIn;
 }
 
 export type GuestState = 'checkedIn' | 'notYet' | 'cancelled';

@@ -1,6 +1,7 @@
 import type {
   SyncedGuest,
   CheckInApi,
+  DailyCheckIn,
   GuestChanges,
   UploadedScan,
 } from '../../offline/checkin/types';
@@ -17,6 +18,13 @@ export function buildGuest(index: number, fields: Partial<SyncedGuest> = {}): Sy
     status: 'registered',
     paymentDue: false,
     badgePrinted: false,
+    isVip: false,
+    note: null,
+    rsvpStatus: null,
+    hostGuestId: null,
+    companionAllowance: 0,
+    isWalkIn: false,
+    isOverCapacity: false,
     erased: false,
     checkedInBy: null,
     checkedInByName: null,
@@ -36,6 +44,7 @@ export class FakeCheckInServer implements CheckInApi {
   readonly uploadSizes: number[] = [];
   sentGuestCount = 0;
   clockOffsetMs = 0;
+  dailyCheckIn: DailyCheckIn | null = null;
   private epoch = 0;
 
   /** `changes` is every version of every guest, oldest first. */
@@ -57,7 +66,9 @@ export class FakeCheckInServer implements CheckInApi {
     this.uploadSizes.push(scans.length);
     for (const scan of scans.filter(({ id }) => !this.scans.has(id))) {
       this.scans.set(scan.id, scan);
-      const guest = this.findGuest(scan.qrToken);
+      const { qrToken, walkIn } = scan;
+      const newGuest = walkIn && buildGuest(0, { id: walkIn.id, name: walkIn.name, qrToken });
+      const guest = this.findGuest(qrToken) ?? newGuest;
       if (guest && scan.result === 'ok') this.putGuests({ ...guest, checkedInAt: scan.scannedAt });
       if (guest && scan.result === 'undo') this.putGuests({ ...guest, checkedInAt: null });
     }
@@ -72,6 +83,7 @@ export class FakeCheckInServer implements CheckInApi {
     return {
       items,
       isReset,
+      dailyCheckIn: this.dailyCheckIn,
       nextCursor: `${this.epoch}.${start + items.length}`,
       hasMore: start + items.length < this.changes.length,
       serverTime: new Date(Date.now() + this.clockOffsetMs).toISOString(),

@@ -99,6 +99,7 @@ export class SimulatedPhone {
       getAuthor: () => ({ memberId: 'member-1', memberName: 'Omar Saleh', deviceName: null }),
       getDeviceTime,
       generateId,
+      generateToken: () => generateId().replaceAll('-', ''),
       onPendingCountChange: () => undefined,
       reportError: () => undefined,
     });

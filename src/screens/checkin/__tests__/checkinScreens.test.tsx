@@ -96,6 +96,8 @@ describe('the command center', () => {
     overdueTaskCount: 0,
     recentScans: [],
     cancelledAdmissions: [],
+    overCapacityWalkIns: [],
+    isTodayOnly: false,
     scanners: [],
   };
   const pushService = {

@@ -1140,6 +1140,7 @@ def upgrade() -> None:
         sa.Column("is_wrong_event", sa.Boolean(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("is_by_manager", sa.Boolean(), nullable=False),
+        sa.Column("is_daily", sa.Boolean(), nullable=False),
         sa.Column("device_id", sa.Text(), nullable=False),
         sa.Column("device_name", sa.Text(), nullable=True),
         sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=False),

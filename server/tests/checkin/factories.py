@@ -1,11 +1,13 @@
-from datetime import timedelta
+from datetime import UTC, datetime, time, timedelta
 from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
 
 from tarhab.core.clock import get_now
 from tarhab.core.records import lock_record
 from tarhab.events.models import Event
 from tarhab.guests.bulk import NewGuest, add_guests
 from tarhab.guests.seats import list_ticket_types
+from tests.events.factories import create_event
 
 DOORS_OPEN_AT = get_now().replace(minute=0, second=0, microsecond=0) - timedelta(hours=3)
 
@@ -13,6 +15,26 @@ DOORS_OPEN_AT = get_now().replace(minute=0, second=0, microsecond=0) - timedelta
 def get_time(minute):
     """Return the ISO time `minute` minutes after `DOORS_OPEN_AT`."""
     return (DOORS_OPEN_AT + timedelta(minutes=minute)).isoformat()
+
+
+def get_day_time(day, hour):
+    """Return the ISO time at `hour` in Riyadh, `day` days after the current check-in day."""
+    zone = ZoneInfo("Asia/Riyadh")
+    today = (get_now().astimezone(zone) - timedelta(hours=4)).date()
+    local_time = datetime.combine(today, time(), zone) + timedelta(days=day, hours=hour)
+    return local_time.astimezone(UTC).isoformat()
+
+
+def create_daily_event(api, **overrides):
+    """An event in Riyadh that started three days ago and ends tomorrow."""
+    dates = {"startAt": get_day_time(-3, 8), "endAt": get_day_time(1, 17)}
+    return create_event(api, isDailyCheckIn=True, **dates, **overrides)
+
+
+def build_walk_in(event_id, **details):
+    """A guest for `build_scan` whom the server does not have yet."""
+    walk_in = {"id": str(uuid4()), "name": "Walk-in guest", **details}
+    return {"id": walk_in["id"], "eventId": event_id, "qrToken": uuid4().hex, "walkIn": walk_in}
 
 
 def build_scan(guest, minute=0, result="ok", **overrides):
@@ -23,6 +45,7 @@ def build_scan(guest, minute=0, result="ok", **overrides):
         "deviceId": "phone-1",
         "scannedAt": get_time(minute),
         "result": result,
+        **({"walkIn": guest["walkIn"]} if "walkIn" in guest else {}),
         **overrides,
     }
 
@@ -34,6 +57,10 @@ def upload_scans(api, *scans):
 
 def check_in_guest(api, guest, **overrides):
     assert upload_scans(api, build_scan(guest, **overrides)) == ["ok"]
+
+
+def get_history(api, guest):
+    return [scan["result"] for scan in reversed(api.get(f"/guests/{guest['id']}/scans")["items"])]
 
 
 def get_changes(api, event_id, **query):

@@ -44,10 +44,10 @@ def test_staff_are_not_shown_admissions_on_cancelled_tickets(owner, staff, event
     assert get_live_figures(staff, event_id)["cancelledAdmissions"] == []
 
 
-def test_live_figures_take_7_statements(app, owner, event_id):
+def test_live_figures_take_8_statements(app, owner, event_id):
     upload_scans(owner, *map(build_scan, create_guests(owner, event_id, 30)))
 
     with record_statements(app) as statements:
         get_live_figures(owner, event_id)
 
-    assert len(statements) == 7
+    assert len(statements) == 8

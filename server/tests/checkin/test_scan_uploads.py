@@ -10,6 +10,7 @@ from tests.checkin.factories import (
     check_in_guest,
     create_guests,
     get_changes,
+    get_history,
     get_time,
     upload_scans,
 )
@@ -21,10 +22,6 @@ from tests.support.statements import record_statements
 
 def get_checked_in_at(api, guest):
     return api.get(f"/guests/{guest['id']}")["checkedInAt"]
-
-
-def get_history(api, guest):
-    return [scan["result"] for scan in reversed(api.get(f"/guests/{guest['id']}/scans")["items"])]
 
 
 def get_arrived_count(api, event_id):

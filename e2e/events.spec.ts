@@ -4,6 +4,8 @@ import { createUser, expect, test, type Schemas } from './support';
 import { createEvent } from './support/events';
 import { createMember } from './support/members';
 
+const TWO_DAY_DATES = { startAt: '2040-02-10T06:00:00Z', endAt: '2040-02-11T14:00:00Z' };
+
 function getEventCard(page: Page, name = 'Riyadh Fintech Summit') {
   return page.getByRole('button', { name: new RegExp(name) });
 }
@@ -156,4 +158,51 @@ test('staff see events without profit and cannot add one', async ({ owner, openP
   await expect(getEventCard(page)).toBeVisible();
   await expect(page.getByText('Profit')).toBeHidden();
   await expect(page.getByRole('button', { name: 'New event' })).toBeHidden();
+});
+
+test('the client and the options chosen in the form are saved', async ({ owner, openPhone }) => {
+  const client = await owner.post('/contacts', { kind: 'client', name: 'Sara Al-Dossari' });
+  const { id } = await createEvent(owner, TWO_DAY_DATES);
+  const { page } = await openPhone(owner);
+  await getEventCard(page).click();
+  await chooseMenuAction(page, 'Edit event');
+
+  await page.getByRole('button', { name: /^Client/ }).click();
+  await page.getByRole('radio', { name: 'Sara Al-Dossari' }).click();
+  await page.getByRole('switch', { name: 'Invitation only' }).click();
+  await page.getByRole('switch', { name: 'Check in every day' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect(page.getByText('Event saved')).toBeVisible();
+  expect(await owner.get(`/events/${id}`)).toMatchObject({
+    clientId: client.id,
+    isInvitationOnly: true,
+    isDailyCheckIn: true,
+  });
+});
+
+test('Duplicate event copies the tickets and tasks to the new date', async ({
+  owner,
+  openPhone,
+}) => {
+  const { id } = await createEvent(owner, TWO_DAY_DATES);
+  await owner.post(`/events/${id}/ticket-types`, { name: 'VIP', price: '500', quantity: 20 });
+  await owner.post(`/events/${id}/tasks`, {
+    title: 'Book the hall',
+    dueAt: '2040-02-01T09:00:00Z',
+  });
+  const phone = await openPhone(owner);
+  const { page } = phone;
+  await getEventCard(page).click();
+
+  await chooseMenuAction(page, 'Duplicate event');
+  await page.getByLabel('Event name').fill('Summer Summit');
+  await phone.pickDateTime(page.getByRole('button', { name: /^First day/ }), '2040-07-10');
+  await page.getByRole('button', { name: 'Duplicate', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Summer Summit' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Registration' }).click();
+  await expect(page.getByRole('button', { name: /^VIP/ })).toBeVisible();
+  await page.getByRole('tab', { name: 'Tasks', exact: true }).click();
+  await expect(page.getByRole('button', { name: /^Book the hall/ })).toContainText('1 Jul');
 });

@@ -12,6 +12,9 @@ test('event list', async ({ openSeededPhone, capture, t }) => {
   await page.getByRole('button', { name: t('events.form.new_title') }).click();
   await page.getByLabel(t('events.form.name')).waitFor();
   await capture(page, 'events-form');
+
+  await page.getByText(t('events.form.invitation_only_hint')).scrollIntoViewIfNeeded();
+  await capture(page, 'events-form-options');
 });
 
 test('event overview', async ({ openSeededPhone, capture, t }) => {
@@ -20,8 +23,15 @@ test('event overview', async ({ openSeededPhone, capture, t }) => {
   await page.getByText(t('events.overview.open_tasks')).waitFor();
   await capture(page, 'events-overview');
 
+  await page.getByText(t('events.overview.details'), { exact: true }).scrollIntoViewIfNeeded();
+  await capture(page, 'events-overview-attention');
+
   await page.getByRole('button', { name: t('common.actions.more') }).click();
   await capture(page, 'events-menu');
+
+  await page.getByRole('button', { name: t('events.duplicate.title') }).click();
+  await page.getByText(t('events.duplicate.message')).waitFor();
+  await capture(page, 'events-duplicate');
 });
 
 test('first event', async ({ owner, openPhone, capture, t }) => {

@@ -39,6 +39,12 @@ export function useUpdateEvent(eventId: string) {
   );
 }
 
+export function useDuplicateEvent(eventId: string) {
+  return useApiMutation((body: RequestBody<'post', '/events/{event_id}/duplicate'>) =>
+    sendRequest('post', '/events/{event_id}/duplicate', { path: { event_id: eventId }, body }),
+  );
+}
+
 export function useDeleteEvent(eventId: string) {
   return useApiMutation(() =>
     sendRequest('delete', '/events/{event_id}', { path: { event_id: eventId } }),

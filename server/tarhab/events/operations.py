@@ -18,16 +18,20 @@ from tarhab.workspaces.models import get_active_workspace
 
 
 def create_event(values: Values) -> Event:
-    workspace = get_active_workspace()
-    event = Event(timezone=workspace.timezone, registered_count=0)
-    _apply_values(event, values)
-    insert_record(event)
-    with force_locale(workspace.locale):
+    event = insert_event(values)
+    with force_locale(get_active_workspace().locale):
         ticket_name = _("General admission")
     insert_record(
         TicketType(event_id=event.id, name=ticket_name, price=Decimal(0), quantity=event.capacity)
     )
     return event
+
+
+def insert_event(values: Values) -> Event:
+    """Insert a draft with no ticket type."""
+    event = Event(timezone=get_active_workspace().timezone, registered_count=0)
+    _apply_values(event, values)
+    return insert_record(event)
 
 
 def update_event(event_id: UUID, values: Values) -> Event:

@@ -5,7 +5,7 @@ from flask_smorest import Blueprint
 from tarhab.accounts.access import get_current_member, require_roles
 from tarhab.core.records import Values, get_record
 from tarhab.core.schemas import SuggestionListSchema
-from tarhab.events import listing, operations, overview, schemas
+from tarhab.events import duplication, listing, operations, overview, schemas
 from tarhab.events.models import Event
 from tarhab.workspaces.models import ALL_ROLES, MANAGERS
 
@@ -53,6 +53,15 @@ def get_event(event_id: UUID) -> Event:
 def update_event(values: Values, event_id: UUID) -> Event:
     """Change an event or set its status."""
     return operations.update_event(event_id, values)
+
+
+@blueprint.post("/events/<uuid:event_id>/duplicate")
+@require_roles(MANAGERS)
+@blueprint.arguments(schemas.EventDuplicateSchema)
+@blueprint.response(201, schemas.EventSchema)
+def duplicate_event(values: Values, event_id: UUID) -> Event:
+    """Copy an event's set-up into a new draft on another date."""
+    return duplication.duplicate_event(event_id, values, get_current_member())
 
 
 @blueprint.delete("/events/<uuid:event_id>")

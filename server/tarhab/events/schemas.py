@@ -4,9 +4,10 @@ from marshmallow import fields
 from marshmallow.validate import OneOf
 
 from tarhab.contacts.schemas import ContactSummarySchema
-from tarhab.core.fields import Choice, Count, Instant, Money, Text, TimeZone
+from tarhab.core.fields import Choice, Count, Day, Instant, Money, Text, TimeZone
 from tarhab.core.schemas import (
     CreateSchema,
+    InputSchema,
     OutputSchema,
     PageSchema,
     PatchSchema,
@@ -15,9 +16,11 @@ from tarhab.core.schemas import (
 from tarhab.events.listing import ListedEvent
 from tarhab.events.models import MAX_GUEST_COUNT, EventSection, EventStatus, EventType
 
+_MAX_NAME_LENGTH = 150
+
 
 class EventFields:
-    name = Text(150, required=True)
+    name = Text(_MAX_NAME_LENGTH, required=True)
     type = Choice(EventType, required=True)
     venue = Text(required=True)
     start_at = Instant(required=True)
@@ -35,6 +38,11 @@ class EventCreateSchema(EventFields, CreateSchema):
 
 class EventPatchSchema(EventFields, PatchSchema):
     status = Choice(EventStatus)
+
+
+class EventDuplicateSchema(InputSchema):
+    name = Text(_MAX_NAME_LENGTH, required=True)
+    start_date = Day(required=True, metadata={"description": "In the event's time zone."})
 
 
 class EventQuerySchema(SearchQuerySchema):

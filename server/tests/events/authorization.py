@@ -10,6 +10,9 @@ OPERATIONS = {
     "PATCH /events/{event_id}": Operation(
         MANAGERS, body=lambda ids: {"clientId": ids["contact_id"]}
     ),
+    "POST /events/{event_id}/duplicate": Operation(
+        MANAGERS, body=lambda ids: {"name": "Next summit", "startDate": "2040-02-10"}
+    ),
     "DELETE /events/{event_id}": Operation(MANAGERS),
     "GET /events/{event_id}/overview": Operation(ALL_ROLES),
     "GET /venues": Operation(MANAGERS),

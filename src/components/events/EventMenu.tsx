@@ -12,6 +12,7 @@ import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { usePermissions } from '../../hooks/usePermissions';
 import { isolateText } from '../../utils/bidi';
 import { ActionMenu, useConfirm, useToast } from '../ui';
+import DuplicateEventSheet from './DuplicateEventSheet';
 import EventStatusSheet from './EventStatusSheet';
 
 /** The overflow button in the Event home header. */
@@ -26,6 +27,7 @@ export default function EventMenu() {
   const updateEvent = useUpdateEvent(event.id);
   const deleteEvent = useDeleteEvent(event.id);
   const [isStatusSheetOpen, setIsStatusSheetOpen] = useState(false);
+  const [isDuplicating, setIsDuplicating] = useState(false);
   const name = isolateText(event.name);
   const isCancelled = event.status === 'cancelled';
   const hasHistory = hasInvoices || event.arrivedCount > 0;
@@ -86,6 +88,11 @@ export default function EventMenu() {
             onPress: () => navigation.navigate('EventForm', { eventId: event.id }),
           },
           canManageEvents && {
+            label: t('events.duplicate.title'),
+            icon: 'content-copy',
+            onPress: () => setIsDuplicating(true),
+          },
+          canManageEvents && {
             label: t('events.menu.change_status'),
             icon: 'swap-vertical',
             onPress: () => setIsStatusSheetOpen(true),
@@ -112,6 +119,9 @@ export default function EventMenu() {
         onChange={changeStatus}
         onClose={() => setIsStatusSheetOpen(false)}
       />
+      {isDuplicating && (
+        <DuplicateEventSheet event={event} onClose={() => setIsDuplicating(false)} />
+      )}
     </>
   );
 }

@@ -8,12 +8,13 @@ import { optionalText, requiredInteger, requiredText } from '../form';
 import { hasSeveralCheckInDays } from './eventDays';
 import { EVENT_TYPES } from './eventOptions';
 
+const MAX_NAME_LENGTH = 150;
 const MAX_CAPACITY = 100_000;
 const DEFAULT_DURATION_MS = 4 * 60 * 60 * 1000;
 
 export const eventFormSchema = z
   .object({
-    name: requiredText(150),
+    name: requiredText(MAX_NAME_LENGTH),
     type: z.enum(EVENT_TYPES),
     venue: requiredText(),
     startAt: requiredText(),
@@ -32,6 +33,11 @@ export const eventFormSchema = z
     ...values,
     isDailyCheckIn: values.isDailyCheckIn && hasSeveralCheckInDays(values),
   }));
+
+export const duplicateEventSchema = z.object({
+  name: requiredText(MAX_NAME_LENGTH),
+  startDate: requiredText(),
+});
 
 export type EventFormValues = z.input<typeof eventFormSchema>;
 export type EventFormOutput = z.output<typeof eventFormSchema>;

@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 from dev.seeds.agency import Agency, build_local_time
+from tarhab.core.clock import get_now
 from tarhab.events.models import EventStatus, EventType
 from tarhab.events.operations import create_event, set_event_status
 
@@ -6,7 +9,7 @@ from tarhab.events.operations import create_event, set_event_status
 _EVENTS = {
     "summit": (
         "Riyadh Fintech Summit", EventType.CONFERENCE, "Al Nakheel Hall", "najm",
-        500, EventStatus.LIVE, (0, 0), (1, 17),
+        500, EventStatus.LIVE, (0, 8), (1, 17),
     ),
     "wedding": (
         "زفاف آل قحطاني", EventType.WEDDING, "Lulua Ballroom", "qahtani",
@@ -29,6 +32,10 @@ _EVENTS = {
 
 def seed_records(agency: Agency) -> None:
     for key, (name, event_type, venue, client, capacity, status, start, end) in _EVENTS.items():
+        start_at, end_at = build_local_time(*start), build_local_time(*end)
+        # Before today's start time, the live event is on its second day.
+        if status == EventStatus.LIVE and start_at > get_now():
+            start_at, end_at = start_at - timedelta(days=1), end_at - timedelta(days=1)
         event = create_event(
             {
                 "name": name,
@@ -37,8 +44,8 @@ def seed_records(agency: Agency) -> None:
                 "client_id": agency.contacts[client].id,
                 "capacity": capacity,
                 "is_invitation_only": event_type == EventType.WEDDING,
-                "start_at": build_local_time(*start),
-                "end_at": build_local_time(*end),
+                "start_at": start_at,
+                "end_at": end_at,
                 "created_at": build_local_time(min(start[0], 0) - 30, 10),
             }
         )

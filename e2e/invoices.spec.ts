@@ -7,6 +7,7 @@ import {
   STAGE_LINE,
   addLegalDetails,
 } from './support/billing';
+import { onboardWorkspace } from './support/einvoicing';
 
 test('a payment of 1,000 on 2,300 sets Partially paid, and a further 1,500 is refused', async ({
   owner,
@@ -113,4 +114,33 @@ test('Share PDF gives a 60-line invoice on several pages, with its QR code', asy
   expect(name).toBe('INV-00001.pdf');
   expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(3);
   expect(await decodeQrCode(printPage.getByAltText('QR code'))).toBe(invoice.einvoice?.qrBase64);
+});
+
+test('an invoice refused for the client’s details opens the client and keeps its lines', async ({
+  owner,
+  openPhone,
+}) => {
+  await onboardWorkspace(owner);
+  const { clientId } = await createEventWithClient(owner);
+  await owner.patch(`/contacts/${clientId}`, { vatNumber: '310000000000003' });
+  const { page } = await openPhone(owner);
+  await page.getByRole('tab', { name: 'Finance' }).click();
+  await page.getByRole('radio', { name: 'Invoices' }).click();
+  await page.getByRole('button', { name: 'New invoice' }).click();
+  await page.getByRole('button', { name: /^Client/ }).click();
+  await page.getByRole('dialog').getByText('Sara Al-Dossari').click();
+  await page.getByRole('button', { name: 'Add line' }).click();
+  await page.getByLabel('Description').fill('Stage production');
+  await page.getByLabel('Unit price').fill('5000');
+  await page.getByRole('button', { name: 'Save line' }).click();
+  await page.getByRole('button', { name: 'Issue invoice' }).click();
+  await page.getByRole('button', { name: 'Issue', exact: true }).click();
+
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Edit client' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue(
+    'Sara Al-Dossari',
+  );
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('SAR 5,750.00')).toBeVisible();
 });

@@ -33,7 +33,7 @@ export default function CreditNoteForm({ invoice, onIssued }: Props) {
   async function issueCreditNote(body: z.output<typeof schema>) {
     const { total } = await previewCreditNote(invoice.id, body);
     await confirmIssue('credit_note', total);
-    const creditNote = await issueWithLegalDetails(() => issue.mutateAsync(body));
+    const creditNote = await issueWithLegalDetails(() => issue.mutateAsync(body), invoice.clientId);
     showToast(t('invoices.issued', { number: isolateLtr(creditNote.number) }));
     onIssued(creditNote);
   }

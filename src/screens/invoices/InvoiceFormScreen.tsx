@@ -55,7 +55,7 @@ export default function InvoiceFormScreen({ route, navigation }: RootScreenProps
 
   async function issueInvoice(values: z.output<typeof invoiceSchema>) {
     await confirmIssue('invoice', calculateTotals(values.lines, currency).total);
-    const invoice = await issueWithLegalDetails(() => issue.mutateAsync(values));
+    const invoice = await issueWithLegalDetails(() => issue.mutateAsync(values), values.clientId);
     showToast(t('invoices.issued', { number: isolateLtr(invoice.number) }));
     navigation.replace('InvoiceDetail', { invoiceId: invoice.id });
   }

@@ -4,7 +4,9 @@ import {
   createAcceptedQuotation,
   createEventWithClient,
   openQuotation,
+  STAGE_LINE,
 } from './support/billing';
+import { createMember } from './support/members';
 
 test('Convert turns an accepted 2 × 1,000 at 15% into an invoice of 2,300 and is then greyed out', async ({
   owner,
@@ -103,4 +105,21 @@ test('editing with a suggested line returns an accepted quotation to draft', asy
 
   await expect(page.getByRole('button', { name: 'Submit for approval' })).toBeVisible();
   await expect(page.getByText('SAR 3,450.00')).toHaveCount(1);
+});
+
+test('an approver returns a quotation to draft with a reason', async ({ owner, openPhone }) => {
+  const manager = await createMember(owner, 'manager');
+  const references = await createEventWithClient(owner);
+  const { id } = await manager.post('/quotations', { ...references, lines: [STAGE_LINE] });
+  await manager.post(`/quotations/${id}/submit`);
+  const { page } = await openPhone(owner);
+  await openQuotation(page);
+
+  await page.getByRole('button', { name: 'Reject QUO-00001' }).click();
+  await page.getByLabel('Reason').fill('Add the lighting');
+  await page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
+
+  await expect(page.getByText('Returned for changes')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Add the lighting')).toBeVisible();
 });

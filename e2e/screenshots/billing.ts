@@ -1,4 +1,5 @@
 import { renderPrintJob } from '../support';
+import { addLegalDetails, createSentQuotation, STAGE_LINE } from '../support/billing';
 import { test } from '../support/screenshots';
 
 test('quotations', async ({ openSeededPhone, t, capture }) => {
@@ -9,6 +10,10 @@ test('quotations', async ({ openSeededPhone, t, capture }) => {
 
   await page.getByRole('button', { name: 'QUO-00009' }).click();
   await capture(page, 'billing-quotation-approval');
+  await backButton.click();
+
+  await page.getByRole('button', { name: 'QUO-00008' }).click();
+  await capture(page, 'billing-quotation-sent');
   await backButton.click();
 
   await page.getByRole('button', { name: 'QUO-00007' }).click();
@@ -63,4 +68,28 @@ test('event finance', async ({ openSeededPhone, t, capture }) => {
   await sheet.getByRole('textbox', { name: t('invoices.payment.amount') }).fill('60000');
   await sheet.getByRole('button', { name: t('invoices.payment.record') }).click();
   await capture(page, 'billing-payment');
+});
+
+test('public quotation page', async ({ owner, page, capture }) => {
+  await addLegalDetails(owner);
+  const { publicUrl } = await createSentQuotation(owner, {
+    lines: [
+      STAGE_LINE,
+      { ...STAGE_LINE, description: 'الضيافة، لكل ضيف', qty: '1600', unitPrice: '45' },
+    ],
+    notes: 'Set-up starts the evening before.',
+  });
+  await page.goto(publicUrl);
+  await page.locator('summary').click();
+  await capture(page, 'quotation-page', { fullPage: true });
+
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await capture(page, 'quotation-page-desktop', { fullPage: true });
+  if (viewport) await page.setViewportSize(viewport);
+
+  await page.locator('#name').fill('Sara Al-Dossari');
+  await page.locator('#name').press('Enter');
+  await page.getByRole('status').waitFor();
+  await capture(page, 'quotation-page-accepted');
 });

@@ -21,12 +21,20 @@ export async function createEventWithClient(owner: Account) {
   return { clientId: client.id, eventId: event.id };
 }
 
-export async function createAcceptedQuotation(owner: Account): Promise<void> {
+export async function createSentQuotation(
+  owner: Account,
+  fields: Partial<Schemas['QuotationCreate']> = {},
+) {
   const references = await createEventWithClient(owner);
-  const { id } = await owner.post('/quotations', { ...references, lines: [STAGE_LINE] });
-  for (const action of ['submit', 'send', 'accept']) {
-    await owner.post(`/quotations/${id}/${action}`);
-  }
+  const { id } = await owner.post('/quotations', { ...references, lines: [STAGE_LINE], ...fields });
+  await owner.post(`/quotations/${id}/submit`);
+  const quotation = await owner.post<Schemas['Quotation']>(`/quotations/${id}/send`);
+  return { ...quotation, publicUrl: String(quotation.publicUrl) };
+}
+
+export async function createAcceptedQuotation(owner: Account): Promise<void> {
+  const { id } = await createSentQuotation(owner);
+  await owner.post(`/quotations/${id}/accept`);
 }
 
 export async function createInvoice(owner: Account, lines = [STAGE_LINE]) {

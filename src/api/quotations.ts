@@ -5,16 +5,17 @@ import { sendRequest, type QueryParameters, type Schemas } from './sendRequest';
 export type Quotation = Schemas['Quotation'];
 export type QuotationSummary = Schemas['QuotationSummary'];
 export type QuotationStatus = Quotation['status'];
-export type QuotationAction = 'submit' | 'withdraw' | 'approve' | 'send' | 'accept' | 'duplicate';
+export type QuotationAction = 'submit' | 'withdraw' | 'send' | 'accept' | 'duplicate';
 
 export function useQuotations(query: QueryParameters<'/quotations'>) {
   return useApiList('/quotations', { query }, { keepsPreviousData: true });
 }
 
-export function useQuotation(quotationId: string | undefined) {
+export function useQuotation(quotationId: string | undefined, refetchInterval?: number) {
   return useApiQuery(
     '/quotations/{quotation_id}',
     quotationId ? { path: { quotation_id: quotationId } } : null,
+    { refetchInterval },
   );
 }
 
@@ -43,10 +44,9 @@ export function useQuotationAction(quotationId: string) {
   );
 }
 
-/** `reject` is the approver's refusal, and `decline` the client's. */
-export function useRefuseQuotation(quotationId: string, action: 'reject' | 'decline') {
+export function useDeclineQuotation(quotationId: string) {
   return useQuotationMutation((reason: string) =>
-    sendRequest('post', `/quotations/{quotation_id}/${action}`, {
+    sendRequest('post', '/quotations/{quotation_id}/decline', {
       path: { quotation_id: quotationId },
       body: { reason },
     }),

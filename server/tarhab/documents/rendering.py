@@ -2,20 +2,19 @@
 
 from base64 import b64encode
 from collections.abc import Sequence
-from decimal import Decimal
 from functools import cache, partial
 from pathlib import Path
 from typing import Any
 from zoneinfo import ZoneInfo
 
 import segno
-from babel.numbers import get_currency_precision
 from flask import render_template
 from flask_babel import force_locale
 from flask_babel import gettext as _
 
 from tarhab.core.errors import RuleError
 from tarhab.core.i18n import Language
+from tarhab.documents.formatting import format_amount, format_number
 from tarhab.documents.lines import Line
 from tarhab.documents.parties import build_buyer, build_seller
 from tarhab.invoices.models import Invoice
@@ -63,8 +62,8 @@ def _render_document(template: str, document: Quotation | Invoice, **context: An
         font_urls=_load_font_urls(),
         logo_url=_load_logo_url(workspace),
         exemption_texts=_list_exemption_texts(lines),
-        format_amount=partial(_format_amount, currency=workspace.currency),
-        format_number=_format_number,
+        format_amount=partial(format_amount, currency=workspace.currency),
+        format_number=format_number,
         **context,
     )
 
@@ -78,14 +77,6 @@ def _list_exemption_texts(lines: Sequence[Line]) -> list[dict[str, str | None]]:
     return [
         dict(zip(Language, texts, strict=True)) for texts in zip(*texts_by_language, strict=True)
     ]
-
-
-def _format_amount(amount: Decimal, currency: str) -> str:
-    return f"{amount:,.{get_currency_precision(currency)}f}"
-
-
-def _format_number(number: Decimal) -> str:
-    return f"{number.normalize():,f}"
 
 
 def _build_qr_code_url(content: str) -> str:

@@ -7,6 +7,7 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tarhab.approvals.models import Approvable
+from tarhab.config import get_settings
 from tarhab.contacts.models import Contact
 from tarhab.core.clock import get_today
 from tarhab.core.database import Base
@@ -57,6 +58,12 @@ class Quotation(Document, Approvable, WorkspaceScoped, Base):
     # When the client accepted or declined.
     answered_at: Mapped[datetime | None]
     decline_reason: Mapped[str | None]
+    # The name that the client typed on the public page. None when the team recorded the answer.
+    accepted_by_name: Mapped[str | None]
+    # Opens the public page. It is set by the first send, and cleared when the client changes.
+    public_token: Mapped[str | None] = mapped_column(unique=True)
+    # Incremented by each send, so that an answer applies only to the text that the client read.
+    revision: Mapped[int] = mapped_column(default=0)
 
     event: Mapped[Event] = relationship(
         primaryjoin="foreign(Quotation.event_id) == Event.id", viewonly=True
@@ -74,6 +81,11 @@ class Quotation(Document, Approvable, WorkspaceScoped, Base):
     @property
     def author_ids(self) -> tuple[UUID, UUID | None]:
         return self.created_by_id, self.submitted_by_id
+
+    @property
+    def public_url(self) -> str | None:
+        """None until the current text has been sent."""
+        return f"{get_settings().public_url}/q/{self.public_token}" if self.sent_at else None
 
     @property
     def is_past_validity(self) -> bool:

@@ -78,6 +78,9 @@ def update_quotation(quotation_id: UUID, values: Values) -> Quotation:
     }
     if changes and quotation.status != QuotationStatus.DRAFT:
         return_to_draft(quotation)
+    if "client_id" in changes:
+        # The previous client's link must not open another client's quotation.
+        quotation.public_token = None
     assign_values(quotation, changes)
     db.session.expire(quotation, ["client", "event"])
     return quotation

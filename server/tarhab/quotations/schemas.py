@@ -22,6 +22,9 @@ from tarhab.documents.schemas import (
 )
 from tarhab.quotations.models import Quotation, QuotationStatus
 
+MAX_NAME_LENGTH = 120
+MAX_REASON_LENGTH = 500
+
 
 class QuotationFields(DocumentInputFields):
     event_id = fields.UUID(required=True)
@@ -45,11 +48,19 @@ class QuotationQuerySchema(SearchQuerySchema):
 
 
 class QuotationRejectSchema(InputSchema):
-    reason = Text(500, multiline=True, required=True)
+    reason = Text(MAX_REASON_LENGTH, multiline=True, required=True)
 
 
 class QuotationDeclineSchema(InputSchema):
-    reason = Text(500, multiline=True, allow_none=True)
+    reason = Text(MAX_REASON_LENGTH, multiline=True, allow_none=True)
+
+
+class AcceptanceFormSchema(InputSchema):
+    name = Text(MAX_NAME_LENGTH, required=True)
+
+
+class DeclineFormSchema(InputSchema):
+    reason = Text(MAX_REASON_LENGTH, multiline=True, required=True)
 
 
 class QuotationSummarySchema(DocumentReferenceSchema, TotalsSchema):
@@ -76,6 +87,8 @@ class QuotationSchema(QuotationSummarySchema):
     sent_at = fields.AwareDateTime(allow_none=True)
     answered_at = fields.AwareDateTime(allow_none=True)
     decline_reason = fields.String(allow_none=True)
+    accepted_by_name = fields.String(allow_none=True)
+    public_url = fields.String(allow_none=True)
     invoice = fields.Nested(DocumentReferenceSchema, allow_none=True)
 
     def get_attribute(self, obj: Quotation, attr: str, default: Any) -> Any:

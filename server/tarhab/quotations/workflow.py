@@ -1,5 +1,6 @@
 """The steps from a draft quotation to its invoice."""
 
+import secrets
 from datetime import timedelta
 from uuid import UUID
 
@@ -49,14 +50,17 @@ def send_quotation(quotation_id: UUID) -> Quotation:
     _require_valid(quotation)
     quotation.status = QuotationStatus.SENT
     quotation.sent_at = get_now()
+    quotation.public_token = quotation.public_token or secrets.token_urlsafe(16)
+    quotation.revision += 1
     return quotation
 
 
-def accept_quotation(quotation_id: UUID) -> Quotation:
+def accept_quotation(quotation_id: UUID, accepted_by_name: str | None = None) -> Quotation:
     quotation = _lock_in_status(quotation_id, QuotationStatus.SENT)
     _require_valid(quotation)
     quotation.status = QuotationStatus.ACCEPTED
     quotation.answered_at = get_now()
+    quotation.accepted_by_name = accepted_by_name
     return quotation
 
 
@@ -86,7 +90,7 @@ def return_to_draft(locked_quotation: Quotation) -> None:
     reset_approval(locked_quotation)
     locked_quotation.status = QuotationStatus.DRAFT
     locked_quotation.sent_at = locked_quotation.answered_at = None
-    locked_quotation.decline_reason = None
+    locked_quotation.decline_reason = locked_quotation.accepted_by_name = None
 
 
 def require_not_invoiced(quotation: Quotation) -> None:

@@ -19,6 +19,11 @@ def apply_actions(api, quotation, *actions):
     return result
 
 
+def create_sent_quotation(api, **overrides):
+    """`api` must be the workspace's only manager, so that no approval is needed."""
+    return apply_actions(api, create_quotation(api, **overrides), "submit", "send")
+
+
 def create_accepted_quotation(api, **overrides):
     """`api` must be the workspace's only manager, so that no approval is needed."""
     return apply_actions(api, create_quotation(api, **overrides), "submit", "send", "accept")

@@ -8,6 +8,7 @@ import DocumentLines from '../documents/DocumentLines';
 import { useSharePdf } from '../documents/useSharePdf';
 import { ActionMenu, Avatar, ListRow, RowGroup, Screen, ScreenHeader, useToast } from '../ui';
 import QuotationFooter from './QuotationFooter';
+import QuotationLinkCard from './QuotationLinkCard';
 import QuotationNotice from './QuotationNotice';
 import QuotationProgress from './QuotationProgress';
 import QuotationStatusBadge from './QuotationStatusBadge';
@@ -19,7 +20,7 @@ export default function QuotationDetail({ quotation, onRefresh }: Props) {
   const navigation = useNavigation();
   const showToast = useToast();
   const { formatDate } = useFormatters();
-  const { id, client, clientVatNumber, event, status } = quotation;
+  const { id, client, clientVatNumber, event, publicUrl, status } = quotation;
   const quotationAction = useQuotationAction(id);
   const { sharePdf, isSharing } = useSharePdf(quotation.number, () => fetchQuotationDocument(id));
   const clientName = client.company ?? client.name;
@@ -75,6 +76,9 @@ export default function QuotationDetail({ quotation, onRefresh }: Props) {
     >
       <QuotationProgress status={status} />
       <QuotationNotice quotation={quotation} />
+      {status === 'sent' && publicUrl && (
+        <QuotationLinkCard number={quotation.number} url={publicUrl} />
+      )}
       <RowGroup>
         <ListRow
           leading={<Avatar name={clientName} />}

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useQuotationAction, type Quotation, type QuotationAction } from '../../api/quotations';
+import ApprovalActions from '../approvals/ApprovalActions';
 import { Button, Footer, IconButton, useToast } from '../ui';
 import ConvertButton from './ConvertButton';
-import RefuseQuotationSheet from './RefuseQuotationSheet';
+import DeclineQuotationSheet from './DeclineQuotationSheet';
 
 type StatusAction = Exclude<QuotationAction, 'duplicate'>;
 
@@ -17,7 +18,7 @@ export default function QuotationFooter({ quotation, isSharing, onShare }: Props
   const navigation = useNavigation();
   const showToast = useToast();
   const statusAction = useQuotationAction(quotation.id);
-  const [refusal, setRefusal] = useState<'reject' | 'decline' | null>(null);
+  const [isDeclining, setIsDeclining] = useState(false);
   const { status, canApprove, invoice } = quotation;
 
   function runAction(action: StatusAction) {
@@ -38,20 +39,11 @@ export default function QuotationFooter({ quotation, isSharing, onShare }: Props
     );
   }
 
-  function renderRefusalButton(action: 'reject' | 'decline') {
-    return (
-      <Button
-        label={t(`quotations.actions.${action}`)}
-        variant="secondary"
-        onPress={() => setRefusal(action)}
-      />
-    );
-  }
-
   function getNote() {
     if (status === 'converted') return t('quotations.detail.already_invoiced');
+    if (status === 'approved') return t('quotations.link.after_sending');
     if (status === 'sent') return t('quotations.detail.ask_answer');
-    if (status === 'pending_approval' && !canApprove) return t('quotations.detail.own_item');
+    if (status === 'pending_approval' && !canApprove) return t('approvals.own_item');
     return undefined;
   }
 
@@ -70,10 +62,22 @@ export default function QuotationFooter({ quotation, isSharing, onShare }: Props
           />
         )}
         {status === 'draft' && renderActionButton('submit')}
-        {canApprove && renderRefusalButton('reject')}
-        {status === 'pending_approval' && renderActionButton(canApprove ? 'approve' : 'withdraw')}
+        {canApprove && (
+          <ApprovalActions
+            canApprove
+            item={{ kind: 'quotation', id: quotation.id }}
+            title={quotation.number}
+          />
+        )}
+        {status === 'pending_approval' && !canApprove && renderActionButton('withdraw')}
         {status === 'approved' && renderActionButton('send')}
-        {status === 'sent' && renderRefusalButton('decline')}
+        {status === 'sent' && (
+          <Button
+            label={t('quotations.actions.decline')}
+            variant="secondary"
+            onPress={() => setIsDeclining(true)}
+          />
+        )}
         {status === 'sent' && renderActionButton('accept')}
         {(status === 'rejected' || status === 'expired') && (
           <Button
@@ -92,12 +96,8 @@ export default function QuotationFooter({ quotation, isSharing, onShare }: Props
           <ConvertButton quotation={quotation} />
         )}
       </Footer>
-      {refusal && (
-        <RefuseQuotationSheet
-          quotationId={quotation.id}
-          action={refusal}
-          onClose={() => setRefusal(null)}
-        />
+      {isDeclining && (
+        <DeclineQuotationSheet quotationId={quotation.id} onClose={() => setIsDeclining(false)} />
       )}
     </>
   );

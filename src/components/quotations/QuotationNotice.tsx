@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Quotation } from '../../api/quotations';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWorkspace } from '../../hooks/useSession';
 import { isolateText } from '../../utils/bidi';
 import { Banner } from '../ui';
 
@@ -11,7 +12,9 @@ type Props = { quotation: Quotation };
 export default function QuotationNotice({ quotation }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { approverName, rejectionReason, declineReason, validUntil } = quotation;
+  const { timezone } = useWorkspace();
+  const { acceptedByName, answeredAt, approverName, rejectionReason, declineReason, validUntil } =
+    quotation;
 
   switch (quotation.status) {
     case 'draft':
@@ -29,6 +32,17 @@ export default function QuotationNotice({ quotation }: Props) {
           }
         />
       );
+    case 'accepted':
+    case 'converted':
+      return acceptedByName && answeredAt ? (
+        <Banner
+          tone="success"
+          message={t('quotations.notice.accepted_online', {
+            name: isolateText(acceptedByName),
+            date: formatDate(answeredAt, timezone),
+          })}
+        />
+      ) : null;
     case 'rejected':
       return (
         <Banner

@@ -6,9 +6,12 @@ import QuotationDetail from '../../components/quotations/QuotationDetail';
 import { ListSkeleton, ScreenHeader } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 
+// An approver or the client can answer while the screen is open.
+const REFETCH_INTERVAL_MS = 10_000;
+
 export default function QuotationDetailScreen({ route }: RootScreenProps<'QuotationDetail'>) {
   const { t } = useTranslation();
-  const quotationQuery = useQuotation(route.params.quotationId);
+  const quotationQuery = useQuotation(route.params.quotationId, REFETCH_INTERVAL_MS);
 
   return (
     <QueryScreen

@@ -747,6 +747,9 @@ def upgrade() -> None:
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("accepted_by_name", sa.Text(), nullable=True),
+        sa.Column("public_token", sa.Text(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("number", sa.Text(), nullable=False),
         sa.Column(
             "lines", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
@@ -783,6 +786,7 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_quotations")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_quotations_public_token")),
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_quotations_workspace_id_id")),
         sa.UniqueConstraint(
             "workspace_id", "number", name=op.f("uq_quotations_workspace_id_number")

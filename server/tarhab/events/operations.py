@@ -12,6 +12,7 @@ from tarhab.core.errors import InvalidInputError, RuleError
 from tarhab.core.records import Values, assign_values, get_record, insert_record, lock_record
 from tarhab.core.search import build_search_text
 from tarhab.events.models import Event, EventStatus
+from tarhab.guests.invitations import invite_existing_guests
 from tarhab.invoices.models import Invoice
 from tarhab.registration.models import TicketType
 from tarhab.workspaces.models import get_active_workspace
@@ -40,6 +41,8 @@ def update_event(event_id: UUID, values: Values) -> Event:
     previous_capacity = event.capacity
     was_on_schedule = event.status == get_scheduled_status(event)
     _apply_values(event, values)
+    if values.get("is_invitation_only"):
+        invite_existing_guests(event)
     if event.capacity != previous_capacity:
         _resize_default_ticket_type(event, previous_capacity)
 

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, select
 
 from tarhab.accounts.models import User
 from tarhab.accounts.sessions import list_memberships
@@ -14,6 +14,7 @@ from tarhab.core.idempotency import StoredResponse
 from tarhab.core.records import Values, lock_record
 from tarhab.core.tenancy import activate_workspace, get_workspace_id
 from tarhab.tasks.models import Task, TaskStatus
+from tarhab.tasks.operations import update_task
 from tarhab.team.models import Invitation
 from tarhab.workspaces.models import Member, Role, Workspace
 
@@ -58,6 +59,8 @@ def change_role(member_id: UUID, role: Role) -> Member:
 
 def transfer_ownership(owner: Member, successor_id: UUID) -> None:
     """Make the successor an owner, and `owner` a manager."""
+    if successor_id == owner.id:
+        raise InvalidInputError({"memberId": _("Choose another member as the new owner.")})
     change_role(successor_id, Role.OWNER)
     change_role(owner.id, Role.MANAGER)
 
@@ -69,11 +72,7 @@ def remove_member(member_id: UUID, assignee_id: UUID | None = None) -> Member:
     assignee = _lock_current_member(assignee_id) if assignee_id else other_owner
     if assignee is member:
         raise InvalidInputError({"reassignTo": _("Choose another member to take over the tasks.")})
-    db.session.execute(
-        update(Task)
-        .where(Task.assignee_id == member.id, Task.status != TaskStatus.DONE)
-        .values(assignee_id=assignee.id)
-    )
+    _reassign_open_tasks(member, assignee, other_owner)
     # An invitation carries its sender's authority, which ends here.
     db.session.execute(delete(Invitation).filter_by(invited_by_id=member.id))
     db.session.execute(delete(StoredResponse).filter_by(user_id=member.user_id))
@@ -81,6 +80,13 @@ def remove_member(member_id: UUID, assignee_id: UUID | None = None) -> Member:
     member.push_token = None
     release_items_without_approver()
     return member
+
+
+def _reassign_open_tasks(member: Member, assignee: Member, owner: Member) -> None:
+    """`update_task` withdraws a submitted task, which would otherwise pass as the assignee's."""
+    is_open = (Task.assignee_id == member.id) & (Task.status != TaskStatus.DONE)
+    for task_id in db.session.scalars(select(Task.id).where(is_open).with_for_update()).all():
+        update_task(task_id, {"assignee_id": assignee.id}, owner)
 
 
 def _lock_current_member(member_id: UUID) -> Member:

@@ -1,4 +1,4 @@
-from uuid import uuid4, uuid5
+from uuid import UUID, uuid4, uuid5
 
 from flask_babel import gettext as _
 from sqlalchemy import exists, or_, select
@@ -12,7 +12,7 @@ from tarhab.core.records import Values, assign_values, get_record, insert_record
 from tarhab.core.tenancy import activate_workspace, get_workspace_id
 from tarhab.expenses.models import Expense
 from tarhab.invoices.models import Invoice
-from tarhab.media.models import Media
+from tarhab.media.models import Media, MediaPurpose
 from tarhab.messaging.default_templates import add_default_templates
 from tarhab.quotations.models import Quotation
 from tarhab.registration.models import TicketType
@@ -45,8 +45,12 @@ def create_workspace(user: User, values: Values, idempotency_key: str | None = N
 
 
 def add_member(user: User, role: Role) -> Member:
-    display_name = user.name or user.email.partition("@")[0]
-    return insert_record(Member(user_id=user.id, role=role, display_name=display_name))
+    """A returning user gets their former row, so that their earlier items are still their own."""
+    member = db.session.scalar(select(Member).filter_by(former_user_id=user.id)) or Member()
+    member.user_id, member.former_user_id = user.id, None
+    member.role = role
+    member.display_name = user.name or user.email.partition("@")[0]
+    return insert_record(member)
 
 
 def update_workspace(values: Values) -> Workspace:
@@ -57,7 +61,7 @@ def update_workspace(values: Values) -> Workspace:
     if values.get("vat_number"):
         require_valid_vat_number(workspace.country, values["vat_number"])
     if values.get("logo_id"):
-        get_record(Media, values["logo_id"])
+        _require_public_image(values["logo_id"])
     assign_values(workspace, values)
     return workspace
 
@@ -76,6 +80,11 @@ def require_valid_vat_number(country: str, vat_number: str) -> None:
 def _require_allowed_currency(country: str, currency: str) -> None:
     if country == SAUDI_ARABIA and currency != SAUDI_CURRENCY:
         raise InvalidInputError({"currency": _("A Saudi workspace uses the Saudi riyal.")})
+
+
+def _require_public_image(media_id: UUID) -> None:
+    if get_record(Media, media_id).purpose == MediaPurpose.RECEIPT:
+        raise RuleError("image_not_public", _("A receipt can’t be the logo."), field="logoId")
 
 
 def _require_no_financial_records() -> None:

@@ -87,3 +87,19 @@ def test_invitation_emails_are_limited_to_100_an_hour(owner, invitation):
     statuses = [owner.send("POST", path).status_code for _ in range(100)]
 
     assert statuses == [200] * 99 + [429]
+
+
+def test_a_member_of_another_workspace_can_be_invited(owner, other_owner):
+    owner.post("/invitations", {"email": other_owner.get("/me")["email"], "role": "staff"})
+
+    assert len(other_owner.get("/me/invitations")["items"]) == 1
+
+
+def test_an_invitation_to_a_deleted_workspace_cannot_be_accepted(owner, other_owner):
+    body = {"email": other_owner.get("/me")["email"], "role": "staff"}
+    invitation = owner.post("/invitations", body)
+    owner.delete(f"/workspaces/{owner.get('/workspace')['id']}")
+
+    response = other_owner.send("POST", f"/me/invitations/{invitation['id']}/accept")
+
+    assert response.status_code == 404

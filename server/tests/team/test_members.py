@@ -4,11 +4,18 @@ from tests.events.factories import create_event
 from tests.expenses.factories import create_expense
 from tests.support.api import Api, add_member
 from tests.support.concurrency import run_concurrently
+from tests.tasks.factories import create_submitted_task, create_task
 
 
 def create_assigned_task(owner, assignee):
-    path = f"/events/{create_event(owner)['id']}/tasks"
-    return owner.post(path, {"title": "Print badges", "assigneeId": assignee.member_id})
+    return create_task(owner, create_event(owner)["id"], assigneeId=assignee.member_id)
+
+
+def rejoin_workspace(owner, member, role):
+    """`member` leaves, and accepts a new invitation. Return their new client."""
+    user = Api(owner.app, member.post("/workspace/leave")["token"])
+    invitation = owner.post("/invitations", {"email": user.get("/me")["email"], "role": role})
+    return Api(owner.app, user.post(f"/me/invitations/{invitation['id']}/accept")["token"])
 
 
 def count_open_tasks(owner):
@@ -94,3 +101,36 @@ def test_an_item_is_approved_when_its_only_approver_is_removed(owner, manager):
     owner.delete(f"/members/{manager.member_id}")
 
     assert owner.get(f"/expenses/{expense['id']}")["status"] == "approved"
+
+
+def test_a_submitted_task_of_a_removed_member_is_reopened_and_not_approved(owner, staff):
+    task = create_submitted_task(owner, create_event(owner)["id"], staff)
+
+    owner.delete(f"/members/{staff.member_id}")
+
+    assert owner.get(f"/tasks/{task['id']}")["status"] == "in_progress"
+
+
+def test_a_manager_of_another_workspace_is_not_an_approver(owner, other_owner):
+    assert create_expense(owner)["status"] == "approved"
+
+
+def test_a_returning_member_cannot_approve_their_earlier_expense(owner, staff):
+    expense = create_expense(staff, create_event(owner))
+
+    manager = rejoin_workspace(owner, staff, "manager")
+
+    assert manager.send("POST", f"/expenses/{expense['id']}/approve").status_code == 403
+
+
+def test_a_returning_member_has_the_invited_role(owner, manager):
+    assert rejoin_workspace(owner, manager, "staff").get("/me")["member"]["role"] == "staff"
+
+
+def test_ownership_cannot_be_transferred_to_oneself(owner):
+    add_member(owner, "owner")
+    path = f"/workspaces/{owner.get('/workspace')['id']}/transfer-ownership"
+
+    response = owner.send("POST", path, {"memberId": owner.member_id})
+
+    assert list(response.json["fieldErrors"]) == ["memberId"]

@@ -2,9 +2,27 @@ from zoneinfo import available_timezones
 
 import pytest
 
+from tests.events.factories import create_event
+from tests.expenses.factories import create_expense
+from tests.invoices.factories import create_invoice
+from tests.media.factories import create_media
+from tests.quotations.factories import create_quotation
+from tests.registration.factories import create_ticket_type
 from tests.support.api import create_owner, create_user
 
 SAUDI_WORKSPACE = {"name": "Test Co", "country": "SA", "currency": "SAR", "locale": "en"}
+
+
+def create_paid_ticket_type(api):
+    return create_ticket_type(api, create_event(api)["id"], price="100")
+
+
+FINANCIAL_RECORD_FACTORIES = [
+    create_quotation,
+    create_invoice,
+    create_expense,
+    create_paid_ticket_type,
+]
 
 
 def test_the_creator_is_the_owner(owner):
@@ -63,3 +81,25 @@ def test_every_offered_time_zone_is_valid(owner):
 
     assert {country["timezone"] for country in regions["countries"]} <= offered
     assert offered <= available_timezones()
+
+
+@pytest.mark.parametrize("create_record", FINANCIAL_RECORD_FACTORIES)
+def test_the_first_financial_record_locks_the_currency(app, create_record):
+    owner = create_owner(app, country="AE", currency="AED")
+    create_record(owner)
+
+    assert owner.send("PATCH", "/workspace", {"currency": "USD"}).json["code"] == "currency_locked"
+
+
+@pytest.mark.parametrize("create_record", FINANCIAL_RECORD_FACTORIES)
+def test_a_record_of_another_workspace_does_not_lock_the_currency(app, other_owner, create_record):
+    owner = create_owner(app, country="AE", currency="AED")
+    create_record(other_owner)
+
+    assert owner.patch("/workspace", {"currency": "USD"})["currency"] == "USD"
+
+
+def test_a_receipt_cannot_be_the_logo(owner):
+    response = owner.send("PATCH", "/workspace", {"logoId": create_media(owner)["id"]})
+
+    assert response.json["code"] == "image_not_public"

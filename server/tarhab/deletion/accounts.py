@@ -12,11 +12,12 @@ from tarhab.accounts.models import SignInCode, User
 from tarhab.accounts.sessions import list_memberships
 from tarhab.core.database import db
 from tarhab.core.errors import RuleError
-from tarhab.core.idempotency import delete_responses_containing
+from tarhab.core.idempotency import StoredResponse, delete_responses_containing
 from tarhab.core.records import get_record
-from tarhab.core.tenancy import across_workspaces, activate_workspace
+from tarhab.core.tenancy import across_workspaces
 from tarhab.team.invitations import delete_received_invitations
 from tarhab.team.members import remove_member
+from tarhab.workspaces.iteration import open_workspace_session
 from tarhab.workspaces.models import Member, Role, Workspace
 
 
@@ -50,21 +51,29 @@ def delete_account(user: User) -> None:
         or_(Member.user_id == user.id, Member.former_user_id == user.id)
     )
     for workspace_id, member_id in db.session.execute(across_workspaces(memberships)).all():
-        # A session serves one workspace. If one fails, the user remains and can repeat the request.
-        with current_app.app_context():
-            _anonymize_member(get_record(Workspace, workspace_id), member_id)
-            db.session.commit()
+        # Each workspace commits on its own. If one fails, the user can repeat the request.
+        with open_workspace_session(workspace_id) as workspace:
+            _anonymize_member(workspace, member_id)
     delete_received_invitations(user)
+    # The response to an invitation holds the address, in a workspace that may never be joined.
+    mentions_email = StoredResponse.body.contains(_encode_json(user.email), autoescape=True)
+    db.session.execute(across_workspaces(delete(StoredResponse).where(mentions_email)))
     db.session.execute(delete(SignInCode).filter_by(email=user.email))
     db.session.execute(delete(User).filter_by(id=user.id))
 
 
 def _anonymize_member(workspace: Workspace, member_id: UUID) -> None:
-    activate_workspace(workspace)
     member = get_record(Member, member_id)
     if member.user_id is not None and workspace.deleted_at is None:
         remove_member(member_id)
+    delete_responses_containing(str(member_id))
+    # An approver appears in a response by name only.
+    delete_responses_containing(_encode_json(member.display_name))
     with force_locale(workspace.locale):
         member.display_name = _("Former member")
     member.push_token = None
-    delete_responses_containing(str(member_id))
+
+
+def _encode_json(text: str) -> str:
+    """Return `text` as a response holds it. The quotes keep it from matching a longer value."""
+    return current_app.json.dumps(text)

@@ -1,6 +1,7 @@
 """The zip archive that the owner of a deleted workspace gets by email."""
 
 import json
+import logging
 import mimetypes
 from collections.abc import Iterator
 from datetime import date, timedelta
@@ -10,7 +11,6 @@ from typing import Any
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from flask import current_app
 from flask_babel import force_locale
 from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, Table, select
@@ -24,7 +24,7 @@ from tarhab.core.csv_export import CsvCell, encode_csv
 from tarhab.core.database import db
 from tarhab.core.errors import NotFoundError
 from tarhab.core.records import get_record
-from tarhab.core.tenancy import across_workspaces, activate_workspace
+from tarhab.core.tenancy import across_workspaces
 from tarhab.deletion.models import WorkspaceExport
 from tarhab.deletion.tables import EXPORTED_TABLES
 from tarhab.einvoicing.models import EInvoiceDocument
@@ -33,26 +33,20 @@ from tarhab.mail.jobs import queue_email, register_composer
 from tarhab.mail.rendering import render_email
 from tarhab.media.models import Media
 from tarhab.media.operations import get_media_path
-from tarhab.workspaces.models import Workspace, get_active_workspace
+from tarhab.workspaces.iteration import process_workspaces
+from tarhab.workspaces.models import get_active_workspace
 
 _EMAIL_KIND = "workspace_export"
 _INTERNAL_COLUMNS = ("workspace_id", "user_id", "former_user_id", "search_text", "revision")
 _ROWS_PER_FETCH = 2000
+_IS_PENDING = WorkspaceExport.ready_at.is_(None)
+
+logger = logging.getLogger(__name__)
 
 
 @schedule_job(timedelta(minutes=5))
 def build_pending_exports() -> None:
-    is_pending = WorkspaceExport.ready_at.is_(None)
-    for export_id in db.session.scalars(
-        across_workspaces(select(WorkspaceExport.id).where(is_pending))
-    ).all():
-        # A new context gives a new database session, which each workspace needs.
-        with current_app.app_context():
-            claim = select(WorkspaceExport).where(WorkspaceExport.id == export_id, is_pending)
-            export = db.session.scalar(across_workspaces(claim.with_for_update(skip_locked=True)))
-            if export is not None:
-                _build_export(export)
-                db.session.commit()
+    process_workspaces(select(WorkspaceExport.workspace_id).where(_IS_PENDING), _build_export)
 
 
 def find_export_path(token: str) -> Path:
@@ -65,8 +59,11 @@ def find_export_path(token: str) -> Path:
     return open_media_storage(export.workspace_id).get_path(export.id)
 
 
-def _build_export(export: WorkspaceExport) -> None:
-    activate_workspace(db.session.get_one(Workspace, export.workspace_id))
+def _build_export() -> None:
+    claim = select(WorkspaceExport).where(_IS_PENDING).with_for_update(skip_locked=True)
+    export = db.session.scalar(claim)
+    if export is None:
+        return
     path = open_media_storage(export.workspace_id).prepare_path(export.id)
     with ZipFile(path, "w", ZIP_DEFLATED) as archive:
         workspaces = db.metadata.tables["workspaces"]
@@ -110,7 +107,10 @@ def _convert_to_cell(value: Any) -> CsvCell:
 def _write_images(archive: ZipFile) -> None:
     for media in db.session.scalars(select(Media)):
         name = f"{media.purpose}s/{media.id}{mimetypes.guess_extension(media.content_type)}"
-        archive.write(get_media_path(media), name, ZIP_STORED)
+        try:
+            archive.write(get_media_path(media), name, ZIP_STORED)
+        except FileNotFoundError:
+            logger.error("The export omits media %s, whose file is missing.", media.id)
 
 
 def _write_einvoices(archive: ZipFile) -> None:

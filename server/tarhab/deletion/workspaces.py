@@ -40,8 +40,9 @@ def delete_workspace(owner: User) -> None:
     trigger_job_after_commit(build_pending_exports)
 
 
-def purge_workspace(workspace: Workspace) -> None:
-    """Delete whatever the active, deleted `workspace` no longer has to keep. Safe to repeat."""
+def purge_workspace() -> None:
+    """Delete whatever the active, deleted workspace no longer has to keep. Safe to repeat."""
+    workspace = lock_record(Workspace, get_workspace_id())
     kept_tables = set(RETAINED_TABLES)
     is_pending = Invoice.submission_status == SubmissionStatus.PENDING
     if db.session.scalar(select(exists(select(Invoice.id).where(is_pending)))):

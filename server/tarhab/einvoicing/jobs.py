@@ -5,10 +5,9 @@ import time
 from collections.abc import Callable
 from datetime import timedelta
 from typing import TypeVar
-from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, and_, select, update
 
 from tarhab.core.background import schedule_job
 from tarhab.core.clock import get_now
@@ -25,6 +24,7 @@ from tarhab.einvoicing.models import (
 from tarhab.einvoicing.onboarding import advance_onboarding
 from tarhab.einvoicing.submission import submit_document
 from tarhab.invoices.models import Invoice
+from tarhab.workspaces.iteration import process_workspaces
 from tarhab.workspaces.models import Workspace
 
 WorkT = TypeVar("WorkT", EInvoiceDocument, EInvoiceOnboarding)
@@ -49,34 +49,39 @@ def advance_due_onboardings() -> None:
 
 @schedule_job(timedelta(minutes=15))
 def alert_unreported_invoices() -> None:
-    is_due = build_unreported_filter() & Invoice.unreported_alert_at.is_(None)
-    statement = select(Invoice.workspace_id).where(is_due).distinct()
-    for workspace_id in db.session.scalars(across_workspaces(statement)).all():
-        with current_app.app_context():
-            _activate_workspace_by_id(workspace_id)
-            mark = update(Invoice).where(is_due).values(unreported_alert_at=get_now())
-            if db.session.scalars(mark.returning(Invoice.id)).all():
-                alert_owners(Alert.UNREPORTED)
-            db.session.commit()
+    statement = select(Invoice.workspace_id).where(_build_unalerted_filter()).distinct()
+    process_workspaces(statement, _alert_unreported_invoices)
 
 
 @schedule_job(timedelta(hours=1))
 def alert_expiring_certificates() -> None:
-    statement = select(EInvoiceCredential).where(
+    statement = select(EInvoiceCredential.workspace_id).where(_build_expiring_filter())
+    process_workspaces(statement, _alert_expiring_certificate)
+
+
+def _build_unalerted_filter() -> ColumnElement[bool]:
+    return build_unreported_filter() & Invoice.unreported_alert_at.is_(None)
+
+
+def _alert_unreported_invoices() -> None:
+    mark = update(Invoice).where(_build_unalerted_filter()).values(unreported_alert_at=get_now())
+    if db.session.scalars(mark.returning(Invoice.id)).all():
+        alert_owners(Alert.UNREPORTED)
+
+
+def _build_expiring_filter() -> ColumnElement[bool]:
+    return and_(
         EInvoiceCredential.environment == get_environment(),
         EInvoiceCredential.expires_at <= get_now() + RENEWAL_PERIOD,
         EInvoiceCredential.expiry_alert_at.is_(None),
     )
-    claim = across_workspaces(statement.limit(1).with_for_update(skip_locked=True, key_share=True))
-    while True:
-        with current_app.app_context():
-            credential = db.session.scalar(claim)
-            if credential is None:
-                return
-            _activate_workspace_by_id(credential.workspace_id)
-            credential.expiry_alert_at = get_now()
-            alert_owners(Alert.CERTIFICATE_EXPIRING)
-            db.session.commit()
+
+
+def _alert_expiring_certificate() -> None:
+    mark = update(EInvoiceCredential).where(_build_expiring_filter())
+    mark = mark.values(expiry_alert_at=get_now())
+    if db.session.scalars(mark.returning(EInvoiceCredential.id)).all():
+        alert_owners(Alert.CERTIFICATE_EXPIRING)
 
 
 def _process_due_rows(
@@ -90,7 +95,7 @@ def _process_due_rows(
             row = _lock_next_due(model)
             if row is None:
                 return
-            _activate_workspace_by_id(row.workspace_id)
+            activate_workspace(db.session.get_one(Workspace, row.workspace_id))
             row.due_at = get_now() + retry_delay
             db.session.commit()
             row_id = row.id
@@ -110,7 +115,3 @@ def _lock_next_due(model: type[WorkT]) -> WorkT | None:
         .with_for_update(skip_locked=True, key_share=True)
     )
     return db.session.scalar(across_workspaces(statement))
-
-
-def _activate_workspace_by_id(workspace_id: UUID) -> None:
-    activate_workspace(db.session.get_one(Workspace, workspace_id))

@@ -3,6 +3,7 @@ import re
 import pytest
 
 from tests.deletion.inspection import read_all_rows
+from tests.quotations.factories import create_quotation
 from tests.support.api import Api, add_member
 
 
@@ -41,6 +42,28 @@ def test_no_table_keeps_the_name_or_email(app, staff, other_owner):
     staff.delete("/me")
 
     assert re.findall(f"Omar Saleh|{email}", repr(read_all_rows(app))) == []
+
+
+def test_no_stored_response_keeps_an_invited_address(app, staff, other_owner):
+    email = staff.get("/me")["email"]
+    body = {"email": email, "role": "staff"}
+    other_owner.post("/invitations", body, headers={"Idempotency-Key": "invite"})
+
+    staff.delete("/me")
+
+    assert email not in repr(read_all_rows(app))
+
+
+def test_no_stored_response_keeps_the_name_of_an_approver(app, owner, manager):
+    manager.patch("/me", {"name": "عمر صالح"})
+    path = f"/quotations/{create_quotation(owner)['id']}"
+    owner.post(f"{path}/submit")
+    manager.post(f"{path}/approve")
+    owner.post(f"{path}/send", headers={"Idempotency-Key": "send"})
+
+    manager.delete("/me")
+
+    assert read_all_rows(app)["stored_responses"] == []
 
 
 def test_an_earlier_membership_is_anonymized_too(app, staff):

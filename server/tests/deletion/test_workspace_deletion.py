@@ -1,8 +1,5 @@
 import csv
-import re
-from datetime import timedelta
-from io import BytesIO, StringIO
-from zipfile import ZipFile
+from io import StringIO
 
 import pytest
 
@@ -16,8 +13,8 @@ from tarhab.deletion.tables import (
     RETAINED_TABLES,
     list_workspace_tables,
 )
-from tarhab.mail.jobs import send_queued_emails
 from tests.contacts.factories import create_contact
+from tests.deletion.factories import download_export, purge_after, request_export_url
 from tests.deletion.inspection import read_all_rows, read_workspace_rows
 from tests.media.factories import create_media
 from tests.support.api import Api
@@ -27,24 +24,6 @@ from tests.support.records import create_every_record
 @pytest.fixture
 def workspace_id(owner):
     return owner.get("/workspace")["id"]
-
-
-def request_export_url(app, owner, workspace_id, mailbox):
-    email = owner.get("/me")["email"]
-    owner.delete(f"/workspaces/{workspace_id}")
-    run_job(app, build_pending_exports)
-    run_job(app, send_queued_emails)
-    return re.search(r"https://\S+", mailbox.list_mails(email)[0].get_body("plain"))[0]
-
-
-def download_export(app, owner, workspace_id, mailbox):
-    url = request_export_url(app, owner, workspace_id, mailbox)
-    return ZipFile(BytesIO(Api(app).send("GET", url).data))
-
-
-def purge_after(app, time_machine, **delay):
-    time_machine.move_to(get_now() + timedelta(**delay))
-    run_job(app, purge_deleted_workspaces)
 
 
 def test_every_workspace_table_is_either_exported_or_internal(app):
@@ -95,6 +74,26 @@ def test_the_export_holds_the_receipts(app, owner, workspace_id, mailbox):
     archive = download_export(app, owner, workspace_id, mailbox)
 
     assert f"receipts/{receipt_id}.jpg" in archive.namelist()
+
+
+def test_a_missing_image_file_does_not_stop_the_export(app, settings, owner, workspace_id, mailbox):
+    lost_id, kept_id = create_media(owner)["id"], create_media(owner)["id"]
+    (settings.media_directory / workspace_id / lost_id).unlink()
+
+    names = download_export(app, owner, workspace_id, mailbox).namelist()
+
+    assert [name for name in names if name.startswith("receipts/")] == [f"receipts/{kept_id}.jpg"]
+
+
+def test_a_failing_export_does_not_stop_another(
+    app, settings, owner, other_owner, workspace_id, mailbox
+):
+    other_id = other_owner.get("/workspace")["id"]
+    # A file in place of the workspace's directory makes the archive unwritable.
+    (settings.media_directory / other_id).touch()
+    other_owner.delete(f"/workspaces/{other_id}")
+
+    assert "events.csv" in download_export(app, owner, workspace_id, mailbox).namelist()
 
 
 def test_the_export_holds_no_token(app, owner, workspace_id, mailbox):

@@ -5,6 +5,7 @@ from flask_babel import force_locale
 from flask_babel import gettext as _
 from sqlalchemy import exists, select
 
+from tarhab.checkin.check_ins import resolve_event_scans
 from tarhab.contacts.models import Contact
 from tarhab.core.clock import get_now
 from tarhab.core.database import db
@@ -39,12 +40,15 @@ def update_event(event_id: UUID, values: Values) -> Event:
     event = lock_record(Event, event_id)
     requested_status = values.pop("status", None)
     previous_capacity = event.capacity
+    previous_day_rule = (event.is_daily_check_in, event.timezone)
     was_on_schedule = event.status == get_scheduled_status(event)
     _apply_values(event, values)
     if values.get("is_invitation_only"):
         invite_existing_guests(event)
     if event.capacity != previous_capacity:
         _resize_default_ticket_type(event, previous_capacity)
+    if (event.is_daily_check_in, event.timezone) != previous_day_rule:
+        resolve_event_scans(event)
 
     if requested_status == EventStatus.PUBLISHED and event.status == EventStatus.DRAFT:
         publish_event(event)

@@ -7,6 +7,7 @@ from babel.dates import get_timezone_location
 from sqlalchemy import RowMapping, ScalarSelect, exists, func, select
 
 from tarhab.approvals.inbox import select_pending_items
+from tarhab.checkin.live import count_today_arrivals
 from tarhab.core.database import db
 from tarhab.core.i18n import get_language
 from tarhab.core.records import Values, get_record
@@ -25,6 +26,7 @@ def build_overview(event_id: UUID, member: Member) -> Values:
     tasks = count_tasks(event.id)
     return {
         "timezone_name": get_timezone_location(event.timezone, get_language(), return_city=True),
+        "today_arrived_count": count_today_arrivals(event),
         "open_task_count": tasks.open_count,
         "overdue_task_count": tasks.overdue_count,
         "overdue_task_titles": tasks.overdue_titles,

@@ -108,6 +108,10 @@ class ManagerOverviewSchema(OutputSchema):
 
 class EventOverviewSchema(OutputSchema):
     timezone_name = fields.String()
+    today_arrived_count = fields.Integer(
+        allow_none=True,
+        metadata={"description": "Null without daily check-in, and after the last day."},
+    )
     open_task_count = fields.Integer()
     overdue_task_count = fields.Integer()
     overdue_task_titles = fields.List(fields.String())

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Event } from '../../api/events';
+import type { Event, EventOverview } from '../../api/events';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/bidi';
 import { AppText, ProgressBar, Row, SummaryCard } from '../ui';
@@ -19,16 +19,21 @@ function describeTiming(event: Event, t: TFunction): string | null {
   return t('events.overview.day_of', { dayNumber, dayCount });
 }
 
-type Props = { event: Event; timezoneName?: string };
+type Props = { event: Event; overview?: EventOverview };
 
-export default function OverviewSummaryCard({ event, timezoneName }: Props) {
+export default function OverviewSummaryCard({ event, overview }: Props) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { status, capacity } = event;
+  const { timezoneName, todayArrivedCount = null } = overview ?? {};
   const hasOpenedDoors = status === 'live' || status === 'closed';
-  const guestCount = hasOpenedDoors ? event.arrivedCount : event.registeredCount;
+  const guestCount = hasOpenedDoors
+    ? (todayArrivedCount ?? event.arrivedCount)
+    : event.registeredCount;
   const caption = hasOpenedDoors
-    ? t('events.overview.arrived_of', { capacity })
+    ? t(`events.overview.${todayArrivedCount === null ? 'arrived_of' : 'arrived_today_of'}`, {
+        capacity,
+      })
     : t('events.overview.registered_of', { capacity });
 
   return (

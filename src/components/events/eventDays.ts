@@ -1,9 +1,8 @@
 import { addDays, differenceInCalendarDays, parseISO } from 'date-fns';
 
 import type { Event } from '../../api/events';
-import { toIsoDate, toIsoTime } from '../../utils/dates';
-
-const CHECK_IN_DAY_START = '04:00';
+import { getCheckInDay } from '../../offline/checkin/checkInDays';
+import { toIsoDate } from '../../utils/dates';
 
 type Schedule = Pick<Event, 'startAt' | 'endAt' | 'timezone'>;
 
@@ -47,9 +46,5 @@ export function getEventDayPosition(event: Schedule, now: number) {
 /** A check-in day starts at 04:00, so an evening event that ends after midnight has one. */
 export function hasSeveralCheckInDays({ startAt, endAt, timezone }: Schedule): boolean {
   if (!startAt || !endAt) return false;
-  const getCheckInDay = (timeMs: number) => {
-    const dayOffset = toIsoTime(timeMs, timezone) < CHECK_IN_DAY_START ? -1 : 0;
-    return addDays(parseISO(toIsoDate(timeMs, timezone)), dayOffset);
-  };
-  return getCheckInDay(parseISO(endAt).getTime() - 1) > getCheckInDay(parseISO(startAt).getTime());
+  return getCheckInDay(Date.parse(startAt), timezone).endTime < Date.parse(endAt);
 }

@@ -18,7 +18,7 @@ export default function EventOverviewScreen() {
 
   return (
     <Screen scroll onRefresh={refresh}>
-      <OverviewSummaryCard event={event} timezoneName={overview?.timezoneName} />
+      <OverviewSummaryCard event={event} overview={overview} />
       {event.status === 'cancelled' && <Banner message={t('events.overview.cancelled')} />}
       {overview && (
         <>

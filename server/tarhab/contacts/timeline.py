@@ -109,6 +109,7 @@ def _select_quotations(contact: Contact) -> _ItemSelect:
         occurred_at=func.coalesce(Quotation.answered_at, Quotation.sent_at, Quotation.created_at),
         status=case((is_expired, QuotationStatus.EXPIRED.value), else_=Quotation.status),
         amount=Quotation.total,
+        author_name=Quotation.accepted_by_name,
     ).where(Quotation.client_id == contact.id)
 
 

@@ -34,7 +34,7 @@ export function useTimelineText({ kind, text, status, amount, authorName }: Time
     default:
       return {
         title: statusLabel ?? t(`contacts.timeline.kind.${kind}`),
-        subtitle: joinDetails([isolateLtr(text), money]),
+        subtitle: joinDetails([isolateLtr(text), money, authorName && isolateText(authorName)]),
       };
   }
 }

@@ -9,6 +9,7 @@ from marshmallow import Schema, fields
 from werkzeug.exceptions import HTTPException
 
 from tarhab.core.errors import ApiError, InvalidInputError, NotFoundError, RateLimitError
+from tarhab.core.outages import is_database_outage
 
 _BYTES_PER_MEGABYTE = 1024 * 1024
 
@@ -72,7 +73,10 @@ def convert_http_exception(error: HTTPException) -> ApiError:
         case status if status and status < 500:
             return ApiError(status, "bad_request", _("The request couldn’t be read."))
         case _:
-            return ApiError(500, "server_error", _("Something went wrong on our side. Try again."))
+            message = _("Something went wrong on our side. Try again.")
+            if is_database_outage(getattr(error, "original_exception", None)):
+                return ApiError(503, "unavailable", message)
+            return ApiError(500, "server_error", message)
 
 
 def _handle_http_exception(error: HTTPException) -> Response:

@@ -1,4 +1,4 @@
-"""Sends due deliveries so that a killed worker loses none and repeats none."""
+"""Sends due deliveries so that a killed worker loses none and repeats no guest message."""
 
 import logging
 import time
@@ -9,9 +9,15 @@ from typing import TypeVar
 from flask import current_app
 from sqlalchemy import ColumnElement, Update, select, update
 
-from tarhab.adapters.errors import DeliveryError, PermanentDeliveryError, TemporaryDeliveryError
+from tarhab.adapters.errors import (
+    DeliveryError,
+    PermanentDeliveryError,
+    TemporaryDeliveryError,
+    UnknownOutcomeError,
+)
 from tarhab.core.clock import get_now
 from tarhab.core.database import db
+from tarhab.core.outages import is_database_outage
 from tarhab.core.tenancy import across_workspaces, activate_workspace
 from tarhab.mail.models import Delivery, DeliveryStatus
 from tarhab.workspaces.models import Workspace
@@ -109,7 +115,7 @@ def _lock_next_due(model: type[DeliveryT]) -> DeliveryT | None:
 def _process_delivery(delivery: DeliveryT, send: Callable[[DeliveryT], None]) -> None:
     activate_workspace(db.session.get_one(Workspace, delivery.workspace_id))
     if delivery.status == DeliveryStatus.SENDING:
-        _finish_delivery(delivery, DeliveryStatus.UNKNOWN, "interrupted")
+        _record_error(delivery, _build_interruption_error(type(delivery)))
         return
 
     delivery_id, attempt_number = delivery.id, delivery.attempt_count + 1
@@ -138,11 +144,19 @@ def _attempt_delivery(
         send(delivery)
     except DeliveryError as error:
         return error
-    except Exception:
-        logger.exception("Delivery %s failed unexpectedly.", delivery.id)
+    except Exception as error:
         db.session.rollback()
+        logger.exception("Delivery %s failed unexpectedly.", delivery.id)
+        if is_database_outage(error):
+            return _build_interruption_error(type(delivery))
         return PermanentDeliveryError("internal_error")
     return None
+
+
+def _build_interruption_error(model: type[Delivery]) -> DeliveryError:
+    if model.repeats_after_interruption:
+        return TemporaryDeliveryError("interrupted")
+    return UnknownOutcomeError("interrupted")
 
 
 def _record_error(delivery: Delivery, error: DeliveryError) -> None:

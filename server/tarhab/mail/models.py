@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import Index, column
@@ -21,9 +22,12 @@ class DeliveryStatus(StrEnum):
 
 
 class Delivery(WorkspaceScoped, Base):
-    """One message to one recipient, which the worker sends at most once."""
+    """One message to one recipient, which the worker sends."""
 
     __abstract__ = True
+
+    # Whether a send that a crash interrupted is repeated. Otherwise it ends as `unknown`.
+    repeats_after_interruption: ClassVar[bool] = False
 
     status: Mapped[DeliveryStatus] = mapped_column(default=DeliveryStatus.QUEUED)
     error: Mapped[str | None]
@@ -42,6 +46,9 @@ class OutgoingEmail(Delivery):
 
     __tablename__ = "outgoing_emails"
     __table_args__ = (build_due_index(__tablename__), Index(None, "record_id"))
+
+    # Nobody would notice a lost ticket, and mail clients drop a copy with the same Message-ID.
+    repeats_after_interruption = True
 
     kind: Mapped[str]
     record_id: Mapped[UUID]

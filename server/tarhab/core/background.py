@@ -58,6 +58,8 @@ def create_celery(app: Flask, broker_url: str) -> Celery:
     )
     if broker_url.startswith("redis"):
         celery.conf.broker_transport_options = {
+            # With it, a worker that holds prefetched messages exits when Redis goes down.
+            "ack_emulation": False,
             "max_retries": 0,
             "socket_connect_timeout": 0.5,
             "socket_timeout": 0.5,

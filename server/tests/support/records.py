@@ -1,9 +1,12 @@
-"""Sample records of every kind, from the `RECORDS` of each `tests/<feature>/authorization.py`."""
+"""The sample records and operations that the `tests/<feature>/authorization.py` files define."""
 
 from tarhab.core.discovery import import_matching_modules
 
 AUTHORIZATION_MODULES = import_matching_modules("tests", "*/authorization.py")
 
+OPERATIONS = {
+    name: case for module in AUTHORIZATION_MODULES for name, case in module.OPERATIONS.items()
+}
 _RECORDS = {
     name: create for module in AUTHORIZATION_MODULES for name, create in module.RECORDS.items()
 }

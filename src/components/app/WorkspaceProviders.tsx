@@ -17,9 +17,9 @@ export default function WorkspaceProviders({ scope, children }: Props) {
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      <MutationQueueProvider>
-        <CheckInProvider>{children}</CheckInProvider>
-      </MutationQueueProvider>
+      <CheckInProvider>
+        <MutationQueueProvider>{children}</MutationQueueProvider>
+      </CheckInProvider>
     </PersistQueryClientProvider>
   );
 }

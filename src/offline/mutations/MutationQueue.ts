@@ -39,11 +39,15 @@ export class MutationQueue {
   private loadPromise?: Promise<void>;
   private isStopped = false;
 
-  /** `refetchQueries` resolves once the screens show the server's current data. */
+  /**
+   * `refetchQueries` resolves once the screens show the server's current data. `uploadWalkIns`
+   * resolves to whether the server has every guest that this phone registered at the door.
+   */
   constructor(
     private readonly scope: StorageScope,
     private readonly services: QueueServices,
     private readonly refetchQueries: () => Promise<void>,
+    private readonly uploadWalkIns: () => Promise<boolean>,
   ) {
     this.storage = new QueueStorage(scope, services.fileStorage);
     this.writeLoop = new ReplayLoop(
@@ -161,6 +165,7 @@ export class MutationQueue {
   private async replayEntry(entry: QueueEntry | undefined): Promise<StepResult> {
     if (!entry || !this.services.network.isOnline()) return 'idle';
     try {
+      if (entry.resource === 'badge' && !(await this.uploadWalkIns())) return 'paused';
       const refusal = await this.sendOrGetRefusal(entry);
       // The entry may have been superseded while its request was in flight.
       if (this.entries.includes(entry)) {

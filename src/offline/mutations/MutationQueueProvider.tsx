@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useStorageScope } from '../../hooks/useSession';
 import { useServices } from '../../services/ServicesContext';
+import { useWorkspaceCheckIn } from '../checkin/CheckInContext';
 import { MutationQueue } from './MutationQueue';
 import { MutationQueueContext } from './MutationQueueContext';
 
@@ -13,8 +14,15 @@ export default function MutationQueueProvider({ children }: Props) {
   const scope = useStorageScope();
   const services = useServices();
   const queryClient = useQueryClient();
+  const checkIn = useWorkspaceCheckIn();
   const [queue] = useState(
-    () => new MutationQueue(scope, services, () => queryClient.invalidateQueries()),
+    () =>
+      new MutationQueue(
+        scope,
+        services,
+        () => queryClient.invalidateQueries(),
+        () => checkIn.uploadWalkIns(),
+      ),
   );
 
   useEffect(() => {

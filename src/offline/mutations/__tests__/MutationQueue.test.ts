@@ -37,7 +37,12 @@ async function submitReceipt(recordId: string, mediaId = 'media-1') {
 }
 
 async function startQueue() {
-  queue = new MutationQueue(getActiveScope()!, phone.services, async () => undefined);
+  queue = new MutationQueue(
+    getActiveScope()!,
+    phone.services,
+    async () => undefined,
+    async () => true,
+  );
   await queue.start();
 }
 

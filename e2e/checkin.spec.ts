@@ -1,25 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test, type Schemas } from './support';
 import {
+  AMBER,
   createEventWithGuests,
+  expectResult,
   getLiveFigures,
+  GREEN,
   openCommandCenter,
   openScanner,
+  RED,
 } from './support/checkin';
 import { createMember } from './support/members';
 
-const GREEN = 'rgb(21, 128, 61)';
-const AMBER = 'rgb(255, 193, 7)';
-const RED = 'rgb(198, 40, 40)';
 const SLOW_RESPONSE_MS = 4_000;
-
-async function expectResult(page: Page, color: string, text: string | RegExp): Promise<void> {
-  await expect(page.getByRole('alert').filter({ hasText: text })).toHaveCSS(
-    'background-color',
-    color,
-  );
-}
 
 function formatRiyadhTime(time: string): string {
   const options = { timeZone: 'Asia/Riyadh', timeStyle: 'short' } as const;

@@ -2,9 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { expect, type Schemas } from '../support';
 import type { Account } from '../support/accounts';
+import { buildDailyFields, createEventWithGuests } from '../support/checkin';
 import { test } from '../support/screenshots';
 
 const EVENT_NAME = 'Riyadh Fintech Summit';
+const WEDDING_NAME = 'زفاف آل قحطاني';
 
 async function listGuests(account: Account, eventName: string) {
   const { items: events } = await account.get<Schemas['EventPage']>('/events');
@@ -80,4 +82,63 @@ test('command center', async ({ openSeededPhone, capture, t }) => {
 
   await page.getByRole('button', { name: t('checkin.command_center.scanners') }).click();
   await capture(page, 'checkin-scanners');
+});
+
+test('party', async ({ openSeededPhone, capture, t }) => {
+  const { page, phone, account } = await openSeededPhone('owner');
+  const guests = await listGuests(account, WEDDING_NAME);
+  const host = guests.find(
+    ({ id, isVip }) => isVip && guests.some(({ hostGuestId }) => hostGuestId === id),
+  );
+  await openEvent(page, WEDDING_NAME);
+  await page.getByRole('button', { name: t('app.event_home.open_scanner') }).click();
+  await expect(page.getByText(t('checkin.list.current'))).toBeVisible();
+  await phone.setOffline(true);
+
+  await phone.scanCode(host?.qrToken ?? '');
+  await expect(page.getByText(t('checkin.result.vip'))).toBeVisible();
+  await capture(page, 'checkin-party');
+});
+
+test('walk-in', async ({ openSeededPhone, capture, t }) => {
+  const { page, phone } = await openSeededPhone('staff');
+  await openEvent(page, EVENT_NAME);
+  await page.getByRole('button', { name: t('app.event_home.open_scanner') }).click();
+  await expect(page.getByText(t('checkin.list.current'))).toBeVisible();
+  await phone.setOffline(true);
+
+  await page.getByRole('button', { name: t('checkin.walk_in.title') }).click();
+  await page.getByRole('textbox', { name: t('guests.form.name') }).fill('Reem Al-Faraj');
+  await page.getByRole('textbox', { name: t('guests.form.company') }).fill('Sanad Bank');
+  await capture(page, 'checkin-walk-in-form');
+
+  await page.getByRole('button', { name: t('checkin.walk_in.submit') }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture(page, 'checkin-walk-in');
+});
+
+test('walk-in at a full event', async ({ owner, openPhone, capture, t }) => {
+  const { event } = await createEventWithGuests(owner, ['Amal Haddad'], {
+    ...buildDailyFields(1),
+    capacity: 1,
+  });
+  const { page } = await openPhone(owner);
+  await openEvent(page, event.name);
+  await page.getByRole('button', { name: t('app.event_home.open_scanner') }).click();
+  await expect(page.getByText(t('checkin.list.current'))).toBeVisible();
+
+  await page.getByRole('button', { name: t('checkin.walk_in.title') }).click();
+  await page.getByRole('textbox', { name: t('guests.form.name') }).fill('Reem Al-Faraj');
+  await capture(page, 'checkin-walk-in-full');
+
+  await page.getByRole('button', { name: t('checkin.walk_in.submit_full') }).click();
+  await expect(page.getByText(t('checkin.scanner.all_synced'))).toBeVisible();
+  await page.getByRole('button', { name: t('checkin.scanner.close') }).click();
+  await page.getByRole('button', { name: t('common.actions.more') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('events.command_center') })
+    .click();
+  await expect(page.getByText(t('checkin.command_center.over_capacity'))).toBeVisible();
+  await capture(page, 'checkin-walk-in-flagged');
 });

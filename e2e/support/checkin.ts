@@ -3,6 +3,31 @@ import { expect, type Page } from '@playwright/test';
 import type { Account, Schemas } from './accounts';
 import { createEvent } from './events';
 
+export const GREEN = 'rgb(21, 128, 61)';
+export const AMBER = 'rgb(255, 193, 7)';
+export const RED = 'rgb(198, 40, 40)';
+export const DAY_MS = 86_400_000;
+
+export async function expectResult(
+  page: Page,
+  color: string,
+  text: string | RegExp,
+): Promise<void> {
+  await expect(page.getByRole('alert').filter({ hasText: text })).toHaveCSS(
+    'background-color',
+    color,
+  );
+}
+
+/** The fields of an event with daily check-in that started `dayCount` days ago. */
+export function buildDailyFields(dayCount: number) {
+  return {
+    isDailyCheckIn: true,
+    startAt: new Date(Date.now() - dayCount * DAY_MS).toISOString(),
+    endAt: new Date(Date.now() + DAY_MS / 4).toISOString(),
+  };
+}
+
 /** An event with one guest for each of `names`, in the same order. */
 export async function createEventWithGuests<const Names extends readonly string[]>(
   account: Account,

@@ -18,6 +18,7 @@ from tarhab.guests.models import Guest, GuestStatus
 _ARRIVAL_MINUTES = 130
 _PEAK_MINUTE = 75
 _SCANS_PER_DUPLICATE = 25
+_WALK_INS = {"Mazen Al-Amoudi": "Rawi Labs", "هيفاء السديري": "مصرف الواحة", "Nina Petrova": None}
 
 
 def seed_records(agency: Agency) -> None:
@@ -27,14 +28,33 @@ def seed_records(agency: Agency) -> None:
     arrivals = [
         (agency.events["summit"], 0.72, now - timedelta(minutes=_ARRIVAL_MINUTES)),
         (expo, 0.78, expo.start_at),
+        (expo, 0.55, expo.start_at + timedelta(days=1)),
         (gala, 0.9, gala.start_at),
     ]
+    agency.events["summit"].is_daily_check_in = expo.is_daily_check_in = True
     doors = {"North door": agency.staff, "Main door": agency.manager, "VIP desk": agency.owner}
     for event, arrived_share, opened_at in arrivals:
         scans = _build_scans(random, event, arrived_share, opened_at)
         for index, (door, member) in enumerate(doors.items()):
             device = {"device_id": f"seed-{index}", "device_name": door}
             upload_scans([{**scan, **device} for scan in scans[index :: len(doors)]], member)
+    device = {"device_id": "seed-0", "device_name": "North door"}
+    walk_ins = _build_walk_in_scans(agency.events["summit"], now)
+    upload_scans([{**scan, **device} for scan in walk_ins], agency.staff)
+
+
+def _build_walk_in_scans(event: Event, now: datetime) -> list[Values]:
+    return [
+        {
+            "id": uuid4(),
+            "event_id": event.id,
+            "qr_token": uuid4().hex,
+            "scanned_at": now - timedelta(minutes=7 + 20 * index),
+            "result": ShownResult.OK,
+            "walk_in": {"id": uuid4(), "name": name, "company": company},
+        }
+        for index, (name, company) in enumerate(_WALK_INS.items())
+    ]
 
 
 def _build_scans(

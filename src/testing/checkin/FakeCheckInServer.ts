@@ -4,6 +4,7 @@ import type {
   DailyCheckIn,
   GuestChanges,
   UploadedScan,
+  WalkInDetails,
 } from '../../offline/checkin/types';
 
 export function buildGuest(index: number, fields: Partial<SyncedGuest> = {}): SyncedGuest {
@@ -36,6 +37,18 @@ export function buildGuest(index: number, fields: Partial<SyncedGuest> = {}): Sy
 
 export function buildGuests(count: number): SyncedGuest[] {
   return Array.from({ length: count }, (_item, index) => buildGuest(index));
+}
+
+export function buildWalkInDetails(fields: Partial<WalkInDetails> = {}): WalkInDetails {
+  return {
+    name: 'Rana Haddad',
+    company: null,
+    phone: null,
+    email: null,
+    ticketTypeId: null,
+    paymentDue: false,
+    ...fields,
+  };
 }
 
 /** A feed of guest changes for one phone. The browser tests cover the real server's rules. */

@@ -29,12 +29,13 @@ describe('the scanner', () => {
   const CameraView = jest.fn((_props: QrCameraViewProps) => null);
   const getCamera = () => CameraView.mock.lastCall?.[0];
 
-  function renderScanner(api: FakeApi) {
+  function renderScanner(api: FakeApi, role: 'owner' | 'staff' = 'owner') {
     const services = createFakeServices();
     services.qrScanner.CameraView = CameraView;
     return renderScreen(<ScannerScreen {...({ route } as RootScreenProps<'Scanner'>)} />, {
       api,
       services,
+      role,
     });
   }
 
@@ -59,6 +60,55 @@ describe('the scanner', () => {
     await act(async () => getCamera()?.onCodeRead('token-0'));
 
     expect(await screen.findByText('Scan not saved')).toBeOnTheScreen();
+  });
+
+  it('shows the VIP mark and the table', async () => {
+    await openScanner([buildGuest(0, { isVip: true, note: 'Table 4' })]);
+
+    await act(async () => getCamera()?.onCodeRead('token-0'));
+
+    expect(await screen.findByText('VIP')).toBeOnTheScreen();
+    expect(screen.getByText('Table 4')).toBeOnTheScreen();
+  });
+
+  it('checks in the rest of the party with one tap', async () => {
+    const companions = [1, 2].map((index) => buildGuest(index, { hostGuestId: 'guest-0' }));
+    await openScanner([buildGuest(0), ...companions]);
+    await act(async () => getCamera()?.onCodeRead('token-1'));
+
+    const button = await screen.findByRole('button', {
+      name: 'Check in the rest of the party (2)',
+    });
+    await act(async () => fireEvent.press(button));
+
+    expect(await screen.findByText('Party of 3: 3 checked in')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['staff', 'Register and check in', true],
+    ['owner', 'Admit over capacity', false],
+  ] as const)('tells %s that the event is full before a walk-in', async (role, name, disabled) => {
+    await renderScanner(createApi([buildGuest(0)], buildEvent({ capacity: 1 })), role);
+    await screen.findByText('Guest list is up to date', {}, { timeout: 30_000 });
+
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Add a walk-in' })));
+
+    expect(screen.getByText('The event is full')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name, disabled })).toBeOnTheScreen();
+  });
+
+  it('keeps the walk-in form open when the walk-in could not be stored', async () => {
+    await openScanner([]);
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Add a walk-in' })));
+    fireEvent.changeText(screen.getByLabelText('Full name'), 'Rana Haddad');
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full.'));
+
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', { name: 'Register and check in' })),
+    );
+
+    expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Rana Haddad')).toBeOnTheScreen();
   });
 
   it('turns on the torch', async () => {

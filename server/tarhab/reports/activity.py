@@ -79,16 +79,21 @@ def build_activity_report(period: Period) -> Values:
 
 
 def list_cash_months(period: Period) -> list[CashMonth]:
-    """In: payments less reversals. Out: refunds, and approved expenses with their VAT."""
+    """In: payments. Out: refunds, and approved expenses with VAT. Reversed ones count nowhere."""
     months = {month: CashMonth(month) for month in period.list_months()}
     payment_month = _truncate_to_month(func.timezone(period.timezone, Payment.paid_at))
+    # A positive reversal cancels a refund.
+    is_refund = or_(
+        Payment.kind == PaymentKind.REFUND,
+        and_(Payment.kind == PaymentKind.REVERSAL, Payment.amount > 0),
+    ).label("is_refund")
     payments = (
-        select(payment_month, Payment.kind, func.sum(Payment.amount))
+        select(payment_month, is_refund, func.sum(Payment.amount))
         .where(period.build_instant_filter(Payment.paid_at))
-        .group_by(payment_month, Payment.kind)
+        .group_by(payment_month, is_refund)
     )
-    for month, kind, amount in db.session.execute(payments):
-        if kind == PaymentKind.REFUND:
+    for month, is_outgoing, amount in db.session.execute(payments):
+        if is_outgoing:
             months[month].cash_out -= amount
         else:
             months[month].cash_in += amount

@@ -12,12 +12,12 @@ from sqlalchemy import ColumnElement, case, func, literal, select
 from tarhab.core.clock import get_today
 from tarhab.core.database import db
 from tarhab.core.records import Values
-from tarhab.invoices.models import UNPAID_STATUSES, Invoice, InvoiceKind
-from tarhab.invoices.operations import build_balance
+from tarhab.invoices.models import Invoice
+from tarhab.invoices.operations import InvoiceFilter, build_balance, build_invoice_filter
 from tarhab.workspaces.models import get_active_workspace
 
 _MAX_LISTED_INVOICES = 10
-_IS_UNPAID = (Invoice.kind == InvoiceKind.INVOICE) & Invoice.status.in_(UNPAID_STATUSES)
+_IS_UNPAID = build_invoice_filter(InvoiceFilter.UNPAID)
 
 
 class AgeGroup(StrEnum):

@@ -62,6 +62,17 @@ def test_a_reversed_payment_is_neither_in_nor_out(owner):
     assert list_cash(owner) == [("0.00", "0.00")] * 2
 
 
+def test_a_reversed_refund_is_neither_in_nor_out(owner):
+    invoice = create_invoice(owner)
+    create_payment(owner, invoice, "2300")
+    create_credit_note(owner, invoice, "400")
+    body = {"amount": "460", "method": "transfer", "reason": "Smaller stage"}
+    refund = owner.post(f"/invoices/{invoice['id']}/refunds", body)
+    owner.post(f"/payments/{refund['id']}/reverse", {"reason": "Mistyped"})
+
+    assert list_cash(owner)[0] == ("2300.00", "0.00")
+
+
 def test_an_approved_expense_is_cash_out_with_its_vat(owner):
     create_expense(owner, amount="500", vatAmount="75")
 

@@ -14,6 +14,6 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   playwright: {
     config: ['playwright*.config.ts'],
-    entry: ['e2e/*.spec.ts', 'e2e/screenshots/*.ts'],
+    entry: ['e2e/*.spec.ts', 'e2e/{benchmarks,screenshots}/*.ts'],
   },
 } satisfies KnipConfig;

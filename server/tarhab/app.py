@@ -15,7 +15,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from tarhab.config import Settings
 from tarhab.core.api import create_api
 from tarhab.core.background import create_celery
-from tarhab.core.database import db, parse_database_url
+from tarhab.core.database import db, memoize_uuid_parsing, parse_database_url
 from tarhab.core.discovery import import_matching_modules
 from tarhab.core.error_handlers import register_error_handlers
 from tarhab.core.i18n import register_translations
@@ -38,6 +38,8 @@ def create_app(settings: Settings) -> Flask:
     import_matching_modules("tarhab", "*/jobs.py")
 
     db.init_app(app)
+    with app.app_context():
+        memoize_uuid_parsing(db.engine)
     Migrate(app, db, directory=str(_MIGRATIONS_DIRECTORY))
     create_celery(app, settings.broker_url)
     Compress(app)
@@ -66,8 +68,9 @@ def _configure_app(app: Flask, settings: Settings) -> None:
             "pool_pre_ping": True,
             # Keeps guests' personal data out of logged database errors.
             "hide_parameters": True,
-            # Compiling a statement to machine code takes longer than any of ours runs.
-            "connect_args": {"options": "-c timezone=UTC -c jit=off"},
+            # Compiling a statement to machine code takes longer than any of ours runs. The default
+            # page cost is that of a spinning disk, and makes a page of 50 rows scan whole tables.
+            "connect_args": {"options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1"},
         },
         RATELIMIT_STORAGE_URI=settings.rate_limit_storage_url,
         RATELIMIT_STORAGE_OPTIONS={"socket_connect_timeout": 0.5, "socket_timeout": 0.5},

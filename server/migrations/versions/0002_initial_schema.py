@@ -112,10 +112,10 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
-        op.f("ix_contacts_workspace_id_kind_search_text_id"),
-        "contacts",
-        ["workspace_id", "kind", "search_text", "id"],
-        unique=False,
+        op.f("ix_contacts_tags"), "contacts", ["tags"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        op.f("ix_contacts_workspace_id_kind"), "contacts", ["workspace_id", "kind"], unique=False
     )
     op.create_index(
         op.f("ix_contacts_workspace_id_search_text_id"),
@@ -347,13 +347,13 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_responses")),
-        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_stored_responses_workspace_id_id")),
         sa.UniqueConstraint(
-            "workspace_id",
             "user_id",
+            "workspace_id",
             "key_hash",
-            name=op.f("uq_stored_responses_workspace_id_user_id_key_hash"),
+            name=op.f("uq_stored_responses_user_id_workspace_id_key_hash"),
         ),
+        sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_stored_responses_workspace_id_id")),
     )
     op.create_table(
         "user_sessions",
@@ -587,17 +587,41 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_expenses_workspace_id_id")),
     )
     op.create_index(
-        op.f("ix_expenses_created_by_id_expense_date"),
+        op.f("ix_expenses_created_by_id_expense_date_created_at_id"),
         "expenses",
-        ["created_by_id", "expense_date"],
+        ["created_by_id", "expense_date", "created_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_expenses_event_id"), "expenses", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_expenses_event_id_expense_date_created_at_id"),
+        "expenses",
+        ["event_id", "expense_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_event_id_workspace_id_status"),
+        "expenses",
+        ["event_id", "workspace_id", "status"],
+        unique=False,
+        postgresql_include=["amount", "vat_amount"],
+    )
     op.create_index(op.f("ix_expenses_vendor_id"), "expenses", ["vendor_id"], unique=False)
+    op.create_index(
+        op.f("ix_expenses_workspace_id_category"),
+        "expenses",
+        ["workspace_id", "category"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_expenses_workspace_id_expense_date"),
         "expenses",
         ["workspace_id", "expense_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_workspace_id_status"),
+        "expenses",
+        ["workspace_id", "status"],
         unique=False,
     )
     op.create_table(

@@ -33,7 +33,8 @@ class Contact(LegalIdentity, WorkspaceScoped, Base):
     __tablename__ = "contacts"
     __table_args__ = (
         Index(None, "workspace_id", "search_text", "id"),
-        Index(None, "workspace_id", "kind", "search_text", "id"),
+        Index(None, "workspace_id", "kind"),
+        Index(None, "tags", postgresql_using="gin"),
         build_search_index(__tablename__),
     )
 

@@ -21,7 +21,7 @@ _HEADER = "Idempotency-Key"
 
 class StoredResponse(WorkspaceScoped, Base):
     __tablename__ = "stored_responses"
-    __table_args__ = (UniqueConstraint("workspace_id", "user_id", "key_hash"),)
+    __table_args__ = (UniqueConstraint("user_id", "workspace_id", "key_hash"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     key_hash: Mapped[bytes]

@@ -27,10 +27,16 @@ class Expense(Approvable, WorkspaceScoped, Base):
         build_reference("vendor_id", "contacts"),
         build_reference("receipt_id", "media"),
         build_reference("created_by_id", "members"),
-        Index(None, "event_id"),
+        Index(None, "event_id", "expense_date", "created_at", "id"),
         Index(None, "vendor_id"),
         Index(None, "workspace_id", "expense_date"),
-        Index(None, "created_by_id", "expense_date"),
+        Index(None, "created_by_id", "expense_date", "created_at", "id"),
+        Index(None, "workspace_id", "status"),
+        Index(None, "workspace_id", "category"),
+        # Covers the profit of each listed event, which then reads no table row.
+        Index(
+            None, "event_id", "workspace_id", "status", postgresql_include=["amount", "vat_amount"]
+        ),
     )
 
     event_id: Mapped[UUID]

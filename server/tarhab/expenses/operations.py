@@ -95,8 +95,16 @@ def reject_expense(member: Member, expense_id: UUID, reason: str) -> Expense:
 
 
 def _fetch_expenses(query: Values, *filters: ColumnElement[bool]) -> Page[Expense]:
-    relations = (Expense.event, Expense.vendor, Expense.created_by, Expense.approved_by)
-    statement = select(Expense).where(*filters).options(*map(joinedload, relations))
+    statement = (
+        select(Expense)
+        .where(*filters)
+        .options(
+            joinedload(Expense.event).load_only(Event.name),
+            joinedload(Expense.vendor).load_only(Contact.name, Contact.company),
+            joinedload(Expense.created_by).load_only(Member.display_name),
+            joinedload(Expense.approved_by).load_only(Member.display_name),
+        )
+    )
     sort_keys = [Expense.expense_date, Expense.created_at, Expense.id]
     return fetch_page(statement, sort_keys, query, descending=True)
 

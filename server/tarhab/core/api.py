@@ -7,6 +7,7 @@ from typing import Any
 from flask import Flask, Request, abort, request
 from flask_smorest import Api, Blueprint
 from marshmallow import Schema, missing
+from webargs.flaskparser import FlaskParser
 
 from tarhab.core.error_handlers import ErrorSchema
 from tarhab.core.fields import DecimalString
@@ -19,6 +20,16 @@ _MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 class _Api(Api):
     ERROR_SCHEMA = ErrorSchema
+
+
+class _Parser(FlaskParser):
+    def use_args(self, argmap: Any, *args: Any, **kwargs: Any) -> Any:
+        """Instantiate a schema class once; webargs would copy its fields on every request."""
+        schema = argmap() if isinstance(argmap, type) else argmap
+        return super().use_args(schema, *args, **kwargs)
+
+
+Blueprint.ARGUMENTS_PARSER = _Parser()
 
 
 @Blueprint.ARGUMENTS_PARSER.location_loader("json")

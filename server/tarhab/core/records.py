@@ -1,11 +1,12 @@
 """Loading, locking and saving single records."""
 
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
 from flask_babel import gettext as _
 from psycopg2.errors import UniqueViolation
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from tarhab.core.database import Base, db
@@ -31,13 +32,7 @@ def lock_record(model: type[RecordT], record_id: UUID) -> RecordT:
     To prevent deadlocks, take locks in this order: workspace, event, ticket type, quotation or
     invoice, number counter, e-invoice chain.
     """
-    statement = (
-        select(model)
-        .where(model.id == record_id)
-        .with_for_update(key_share=True, of=model)
-        .execution_options(populate_existing=True)
-    )
-    record = db.session.scalar(statement)
+    record: RecordT | None = db.session.scalar(_build_lock_statement(model), {"id": record_id})
     if record is None:
         raise NotFoundError()
     return record
@@ -60,3 +55,13 @@ def insert_record(record: RecordT) -> RecordT:
 def assign_values(record: Base, values: Values) -> None:
     for name, value in values.items():
         setattr(record, name, value)
+
+
+@cache
+def _build_lock_statement(model: type[Base]) -> Select[Any]:
+    return (
+        select(model)
+        .where(model.id == bindparam("id"))
+        .with_for_update(key_share=True, of=model)
+        .execution_options(populate_existing=True)
+    )

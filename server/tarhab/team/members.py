@@ -52,6 +52,8 @@ def change_role(member_id: UUID, role: Role) -> Member:
     member = _lock_current_member(member_id)
     if role != Role.OWNER:
         _get_other_owner(member)
+        # Otherwise they could regain ownership through an address that they had invited.
+        db.session.execute(delete(Invitation).filter_by(invited_by_id=member.id, role=Role.OWNER))
     member.role = role
     release_items_without_approver()
     return member

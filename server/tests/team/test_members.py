@@ -134,3 +134,13 @@ def test_ownership_cannot_be_transferred_to_oneself(owner):
     response = owner.send("POST", path, {"memberId": owner.member_id})
 
     assert list(response.json["fieldErrors"]) == ["memberId"]
+
+
+def test_a_demoted_owner_can_no_longer_bring_in_an_owner(owner):
+    second_owner = add_member(owner, "owner")
+    for role in ("owner", "staff"):
+        second_owner.post("/invitations", {"email": f"{role}@example.com", "role": role})
+
+    owner.patch(f"/members/{second_owner.member_id}", {"role": "staff"})
+
+    assert [invitation["role"] for invitation in owner.get("/team")["invitations"]] == ["staff"]

@@ -15,7 +15,7 @@ _MAX_MEGAPIXELS = 50
 _MIN_COUNTED_SIDE = 100
 _JPEG_QUALITY = 85
 
-# Decoding an image at the limit takes up to 800 MB, so a process decodes one at a time.
+# Decoding an image at the limit takes up to 600 MB, so a process decodes one at a time.
 _decoder = ThreadPoolExecutor(max_workers=1)
 
 

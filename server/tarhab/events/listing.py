@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import BigInteger, ColumnElement, case, cast, func, or_, select
-from sqlalchemy.orm import joinedload, with_expression
+from sqlalchemy.orm import selectinload, with_expression
 
 from tarhab.contacts.models import Contact
 from tarhab.core.clock import get_now
@@ -37,7 +37,10 @@ def list_events(query: Values, member: Member) -> EventPage:
     section = _build_section()
     statement = (
         select(Event)
-        .options(joinedload(Event.client), with_expression(Event.section, section))
+        .options(
+            selectinload(Event.client).load_only(Contact.name, Contact.company),
+            with_expression(Event.section, section),
+        )
         .where(*filters)
     )
     if "status" in query:

@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tarhab.contacts.models import Contact
@@ -73,9 +73,16 @@ class Invoice(Document, EInvoiceState, WorkspaceScoped, Base):
         CheckConstraint("amount_paid BETWEEN 0 AND total", name="paid_within_total"),
         CheckConstraint("amount_credited BETWEEN 0 AND total", name="credited_within_total"),
         Index(None, "workspace_id", "issued_at", "id"),
-        Index(None, "event_id"),
+        Index(None, "workspace_id", "status"),
+        # Covers the profit of each listed event, which then reads no table row.
+        Index(None, "event_id", "workspace_id", postgresql_include=["amount_paid"]),
         Index(None, "client_id"),
         Index(None, "original_invoice_id"),
+        # Finds the refunds due. A partial index would give the planner no statistics.
+        Index(
+            "ix_invoices_balance",
+            column("total") - column("amount_credited") - column("amount_paid"),
+        ),
         build_search_index(__tablename__),
     )
 

@@ -77,6 +77,7 @@ def calculate_receivables() -> Receivables:
         func.count().filter(is_overdue),
         func.count().filter(needs_attention),
     ).select_from(Invoice)
+    statement = statement.where(or_(is_unpaid, needs_attention))
     return Receivables(*db.session.execute(statement).one())
 
 

@@ -42,6 +42,7 @@ class Quotation(Document, Approvable, WorkspaceScoped, Base):
         build_reference("created_by_id", "members"),
         UniqueConstraint("workspace_id", "number"),
         Index(None, "workspace_id", "created_at", "id"),
+        Index(None, "workspace_id", "status"),
         Index(None, "event_id"),
         Index(None, "client_id"),
     )

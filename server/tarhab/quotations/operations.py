@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.orm import contains_eager, defer
 
 from tarhab.contacts.models import Contact
@@ -13,7 +13,7 @@ from tarhab.core.database import db
 from tarhab.core.errors import InvalidInputError
 from tarhab.core.pagination import Page, fetch_page
 from tarhab.core.records import Values, assign_values, get_record, insert_record, lock_record
-from tarhab.core.search import build_search_filter
+from tarhab.core.search import normalize_search_text
 from tarhab.documents.lines import build_lines
 from tarhab.documents.numbering import NumberSeries, take_next_number
 from tarhab.events.models import Event
@@ -42,10 +42,8 @@ def list_quotations(query: Values) -> Page[Quotation]:
     if "status" in query:
         statement = statement.where(_build_status_filter(query["status"]))
     if query.get("search"):
-        text = func.concat_ws(
-            " ", func.lower(Quotation.number), Contact.search_text, Event.search_text
-        )
-        statement = statement.where(build_search_filter(text, query["search"]))
+        words = normalize_search_text(query["search"]).split()
+        statement = statement.where(*map(_build_word_filter, words))
     return fetch_page(statement, [Quotation.created_at, Quotation.id], query, descending=True)
 
 
@@ -101,6 +99,19 @@ def _insert_quotation(quotation: Quotation, member: Member) -> Quotation:
     quotation.created_by_id = member.id
     quotation.number = take_next_number(NumberSeries.QUOTATION)
     return insert_record(quotation)
+
+
+def _build_word_filter(word: str) -> ColumnElement[bool]:
+    """The subqueries run once each, so only the matching quotations are joined."""
+    return or_(
+        Quotation.number.contains(word.upper()),
+        Quotation.client_id.in_(
+            select(Contact.id).where(Contact.search_text.contains(word)).correlate(None)
+        ),
+        Quotation.event_id.in_(
+            select(Event.id).where(Event.search_text.contains(word)).correlate(None)
+        ),
+    )
 
 
 def _build_status_filter(status: QuotationStatus) -> ColumnElement[bool]:

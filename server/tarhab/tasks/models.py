@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tarhab.approvals.models import Approvable
@@ -26,7 +26,13 @@ class Task(Approvable, WorkspaceScoped, Base):
         build_reference("event_id", "events", "CASCADE"),
         build_reference("assignee_id", "members"),
         Index(None, "event_id"),
-        Index(None, "assignee_id", "status"),
+        Index(None, "assignee_id", "status", "completed_at", "id"),
+        Index(
+            None,
+            "assignee_id",
+            "workspace_id",
+            postgresql_where=column("status") != TaskStatus.DONE.value,
+        ),
         Index(None, "workspace_id", "status"),
     )
 

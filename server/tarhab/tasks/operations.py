@@ -98,7 +98,10 @@ def reject_task(task_id: UUID, reason: str, member: Member) -> Task:
 
 
 def _select_tasks() -> Select[Task]:
-    return select(Task).options(joinedload(Task.event), joinedload(Task.assignee))
+    return select(Task).options(
+        joinedload(Task.event).load_only(Event.name, Event.timezone),
+        joinedload(Task.assignee).load_only(Member.display_name),
+    )
 
 
 def _get_assignee(member_id: UUID) -> Member:

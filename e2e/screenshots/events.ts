@@ -20,11 +20,8 @@ test('event list', async ({ openSeededPhone, capture, t }) => {
 test('event overview', async ({ openSeededPhone, capture, t }) => {
   const { page } = await openSeededPhone();
   await page.getByRole('button', { name: /Riyadh Fintech Summit/ }).click();
-  await page.getByText(t('events.overview.open_tasks')).waitFor();
+  await page.getByText(t('events.attention.title')).waitFor();
   await capture(page, 'events-overview');
-
-  await page.getByText(t('events.overview.details'), { exact: true }).scrollIntoViewIfNeeded();
-  await capture(page, 'events-overview-attention');
 
   await page.getByRole('button', { name: t('common.actions.more') }).click();
   await capture(page, 'events-menu');

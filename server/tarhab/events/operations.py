@@ -41,9 +41,10 @@ def update_event(event_id: UUID, values: Values) -> Event:
     requested_status = values.pop("status", None)
     previous_capacity = event.capacity
     previous_day_rule = (event.is_daily_check_in, event.timezone)
+    was_invitation_only = event.is_invitation_only
     was_on_schedule = event.status == get_scheduled_status(event)
     _apply_values(event, values)
-    if values.get("is_invitation_only"):
+    if event.is_invitation_only and not was_invitation_only:
         invite_existing_guests(event)
     if event.capacity != previous_capacity:
         _resize_default_ticket_type(event, previous_capacity)

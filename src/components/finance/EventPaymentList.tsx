@@ -6,6 +6,9 @@ import { usePayments } from '../../api/invoices';
 import PaymentRow from '../invoices/PaymentRow';
 import { PagedList } from '../ui';
 
+// Prevents a line break after the hyphen of a document number.
+const WORD_JOINER = '\u2060';
+
 type Props = { eventId: string; header: ReactNode; onRefresh: () => Promise<unknown> };
 
 export default function EventPaymentList({ eventId, header, onRefresh }: Props) {
@@ -23,7 +26,7 @@ export default function EventPaymentList({ eventId, header, onRefresh }: Props) 
         <PaymentRow
           payment={payment}
           title={payment.buyerName}
-          detail={payment.invoiceNumber}
+          detail={payment.invoiceNumber.replace('-', `-${WORD_JOINER}`)}
           onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: payment.invoiceId })}
         />
       )}

@@ -4,7 +4,7 @@
     <li>
       <p>
         <strong><bdi>{{ line.description }}</bdi></strong>
-        <span class="hint"><bdi dir="ltr">{{ format_number(line.qty) }} × {{ format_amount(line.unit_price) }}</bdi> · {{ _("VAT") }} <bdi dir="ltr">{{ format_number(line.vat_rate * 100) }}%</bdi></span>
+        <span class="hint"><bdi>{{ format_number(line.qty) }}</bdi> × <bdi>{{ format_amount(line.unit_price) }}</bdi> · {{ _("VAT") }} <bdi dir="ltr">{{ format_number(line.vat_rate * 100) }}%</bdi></span>
         {% if line.exemption_text %}<span class="hint"><bdi>{{ line.exemption_text }}</bdi></span>{% endif %}
       </p>
       <strong class="amount">{{ format_amount(line.net_amount) }}</strong>

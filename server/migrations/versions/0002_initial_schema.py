@@ -824,6 +824,12 @@ def upgrade() -> None:
         ["workspace_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_quotations_workspace_id_status"),
+        "quotations",
+        ["workspace_id", "status"],
+        unique=False,
+    )
     op.create_table(
         "scanners",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -893,7 +899,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_tasks_workspace_id_id")),
     )
     op.create_index(
-        op.f("ix_tasks_assignee_id_status"), "tasks", ["assignee_id", "status"], unique=False
+        op.f("ix_tasks_assignee_id_status_completed_at_id"),
+        "tasks",
+        ["assignee_id", "status", "completed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_id_workspace_id"),
+        "tasks",
+        ["assignee_id", "workspace_id"],
+        unique=False,
+        postgresql_where=sa.text("status != 'done'"),
     )
     op.create_index(op.f("ix_tasks_event_id"), "tasks", ["event_id"], unique=False)
     op.create_index(
@@ -1133,8 +1149,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_invoices_workspace_id_id")),
         sa.UniqueConstraint("workspace_id", "number", name=op.f("uq_invoices_workspace_id_number")),
     )
+    op.create_index(
+        "ix_invoices_balance",
+        "invoices",
+        [sa.literal_column("((total - amount_credited) - amount_paid)")],
+        unique=False,
+    )
     op.create_index(op.f("ix_invoices_client_id"), "invoices", ["client_id"], unique=False)
-    op.create_index(op.f("ix_invoices_event_id"), "invoices", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_event_id_workspace_id"),
+        "invoices",
+        ["event_id", "workspace_id"],
+        unique=False,
+        postgresql_include=["amount_paid"],
+    )
     op.create_index(
         op.f("ix_invoices_original_invoice_id"), "invoices", ["original_invoice_id"], unique=False
     )
@@ -1153,6 +1181,12 @@ def upgrade() -> None:
         op.f("ix_invoices_workspace_id_issued_at_id"),
         "invoices",
         ["workspace_id", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_workspace_id_status"),
+        "invoices",
+        ["workspace_id", "status"],
         unique=False,
     )
     op.create_table(

@@ -85,7 +85,7 @@ export default function CameraScanner({
         />
         <GuestListNotice cache={cache} />
         <Viewfinder kind={session.result && getFeedbackKind(session.result.outcome)} />
-        <View style={styles.result}>
+        <View style={cache.status === 'ready' && styles.result}>
           {resultCard ?? (
             <View style={styles.hint}>
               <AppText variant="bodyStrong" align="center">
@@ -117,7 +117,8 @@ export default function CameraScanner({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md },
-  // The height of a result, so that the viewfinder does not move when one appears.
+  // The height of a result, so that the viewfinder does not move when one appears. While the list
+  // is not ready, its notice needs that space.
   result: { minHeight: 200, justifyContent: 'flex-end' },
   hint: {
     alignSelf: 'center',

@@ -8,11 +8,8 @@ import pytest
 from dev.openapi import OPENAPI_PATH
 from tests.support.api import Api, add_member
 from tests.support.matrix import ALL_ROLES, ANYONE
-from tests.support.records import AUTHORIZATION_MODULES, RecordIds
+from tests.support.records import OPERATIONS, RecordIds
 
-OPERATIONS = {
-    name: case for module in AUTHORIZATION_MODULES for name, case in module.OPERATIONS.items()
-}
 PROTECTED_NAMES = [name for name, case in OPERATIONS.items() if case.roles != ANYONE]
 PLACEHOLDER_ID = "00000000-0000-4000-8000-000000000000"
 

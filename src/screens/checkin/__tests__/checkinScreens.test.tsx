@@ -16,10 +16,10 @@ import ScannerScreen from '../ScannerScreen';
 
 const route = { params: { eventId: 'event-1' } };
 
-function createApi(guests: SyncedGuest[], event = buildEvent()): FakeApi {
+function createApi(guests: SyncedGuest[]): FakeApi {
   const server = new FakeCheckInServer(guests);
   return new FakeApi()
-    .setBody('get', '/events/event-1', event)
+    .setBody('get', '/events/event-1', buildEvent())
     .setResponder('get', '/events/event-1/guests/changes', async ({ query }) => ({
       body: await server.fetchChanges('event-1', query.cursor as string | null),
     }));
@@ -29,18 +29,31 @@ describe('the scanner', () => {
   const CameraView = jest.fn((_props: QrCameraViewProps) => null);
   const getCamera = () => CameraView.mock.lastCall?.[0];
 
-  function renderScanner(api: FakeApi, role: 'owner' | 'staff' = 'owner') {
+  function renderScanner(
+    guests: SyncedGuest[],
+    event = buildEvent(),
+    role: 'owner' | 'staff' = 'owner',
+  ) {
     const services = createFakeServices();
     services.qrScanner.CameraView = CameraView;
-    return renderScreen(<ScannerScreen {...({ route } as RootScreenProps<'Scanner'>)} />, {
-      api,
-      services,
-      role,
+    // The event arrives after `renderScreen`, so the scanner does not start loading as `act` ends.
+    const api = createApi(guests).setResponder('get', '/events/event-1', async () => {
+      await rendering;
+      return { body: event };
     });
+    const rendering: Promise<unknown> = renderScreen(
+      <ScannerScreen {...({ route } as RootScreenProps<'Scanner'>)} />,
+      {
+        api,
+        services,
+        role,
+      },
+    );
+    return rendering;
   }
 
   async function openScanner(guests: SyncedGuest[]) {
-    await renderScanner(createApi(guests));
+    await renderScanner(guests);
     await screen.findByText('Guest list is up to date', {}, { timeout: 30_000 });
   }
 
@@ -88,7 +101,7 @@ describe('the scanner', () => {
     ['staff', 'Register and check in', true],
     ['owner', 'Admit over capacity', false],
   ] as const)('tells %s that the event is full before a walk-in', async (role, name, disabled) => {
-    await renderScanner(createApi([buildGuest(0)], buildEvent({ capacity: 1 })), role);
+    await renderScanner([buildGuest(0)], buildEvent({ capacity: 1 }), role);
     await screen.findByText('Guest list is up to date', {}, { timeout: 30_000 });
 
     await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Add a walk-in' })));
@@ -128,7 +141,7 @@ describe('the scanner', () => {
   });
 
   it('does not start the camera for a cancelled event', async () => {
-    await renderScanner(createApi([], buildEvent({ status: 'cancelled' })));
+    await renderScanner([], buildEvent({ status: 'cancelled' }));
 
     expect(await screen.findByText('This event is cancelled')).toBeOnTheScreen();
     expect(CameraView).not.toHaveBeenCalled();

@@ -10,9 +10,16 @@ function removeMessage(error: unknown): Error {
     return new Error(`Non-Error value of type ${typeof error}`);
   }
   const report = new Error(error.name);
-  const frames = error.stack?.split('\n').filter((line) => /^\s+at /.test(line)) ?? [];
+  const stackLines = error.stack?.replace(error.message, '').split('\n') ?? [];
+  const frames = stackLines.filter((line) => /^\s+at /.test(line));
   report.stack = [error.name, ...frames].join('\n');
   return report;
+}
+
+/** Crashlytics' handler, and the native crash that follows it, would both report the message. */
+function removeMessagesFromUncaughtErrors(): void {
+  const handleError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => handleError(removeMessage(error), isFatal));
 }
 
 /** `isConfigured` is whether this build contains Firebase's native modules and its config file. */
@@ -23,8 +30,9 @@ export function createCrashReporter(isConfigured: boolean): CrashReporter {
   try {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would throw in a build without the native module
     const firebase: typeof Crashlytics = require('@react-native-firebase/crashlytics');
-    // The first call also installs the handlers for uncaught errors and unhandled rejections.
+    // The first call also installs Crashlytics' handler for uncaught errors.
     const crashlytics = firebase.getCrashlytics();
+    removeMessagesFromUncaughtErrors();
     return {
       recordError(error) {
         try {

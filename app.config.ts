@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 import { FIREBASE_FILES, hasFirebase } from './firebaseFiles';
 import { version } from './package.json';
@@ -53,9 +54,27 @@ function createLocale({ name, camera, photos }: typeof SYSTEM_TEXTS.en) {
   };
 }
 
+/** expo-image-picker refuses to open the camera on Android 9 and older without this permission. */
+function withLegacyStoragePermission(config: ExpoConfig): ExpoConfig {
+  const name = 'android.permission.WRITE_EXTERNAL_STORAGE';
+  const attributes = {
+    'android:name': name,
+    'android:maxSdkVersion': '28',
+    'tools:replace': 'android:maxSdkVersion',
+  };
+  return withAndroidManifest(config, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    const otherPermissions = (manifest['uses-permission'] ?? []).filter(
+      (permission) => permission.$['android:name'] !== name,
+    );
+    manifest['uses-permission'] = [...otherPermissions, { $: attributes }];
+    return manifestConfig;
+  });
+}
+
 export default function createConfig(): ExpoConfig {
   const { name, camera, photos } = SYSTEM_TEXTS.en;
-  return {
+  return withLegacyStoragePermission({
     name,
     slug: 'tarhab',
     version,
@@ -82,7 +101,6 @@ export default function createConfig(): ExpoConfig {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.RECORD_AUDIO',
         'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
       googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
     },
@@ -109,5 +127,5 @@ export default function createConfig(): ExpoConfig {
       ...(hasFirebase ? FIREBASE_PLUGINS : []),
     ],
     extra: { apiUrl: readApiUrl(), hasFirebase } satisfies ReleaseSettings,
-  };
+  });
 }

@@ -16,6 +16,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.INTERNET',
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.VIBRATE',
+  // Declared for Android 9 and older only, where the receipt camera needs it.
+  'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 const EXPECTED_IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
 

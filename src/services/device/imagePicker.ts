@@ -3,10 +3,13 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
 
 import type { ImagePicker } from '../ImagePicker';
+import type { LocalFile } from '../LocalFile';
+import { hasErrorCode } from './hasErrorCode';
 
 const OPTIONS: ImagePickerOptions = {
   mediaTypes: 'images',
@@ -15,24 +18,27 @@ const OPTIONS: ImagePickerOptions = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+// Android 9 and older also ask for the storage permission when the camera opens.
+const PERMISSION_ERROR_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
+
+function toLocalFile({ uri, fileName, mimeType, fileSize }: ImagePickerAsset): LocalFile {
+  return { uri, name: fileName ?? 'photo.jpg', mimeType: mimeType ?? 'image/jpeg', size: fileSize };
+}
+
 export const imagePicker: ImagePicker = {
   async pickImage(source) {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
       return { status: 'permission_denied' };
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const asset = (await launchPicker(OPTIONS)).assets?.[0];
-    if (!asset) {
-      return { status: 'cancelled' };
+    try {
+      const asset = (await launchPicker(OPTIONS)).assets?.[0];
+      return asset ? { status: 'picked', file: toLocalFile(asset) } : { status: 'cancelled' };
+    } catch (error) {
+      if (hasErrorCode(error, PERMISSION_ERROR_CODE)) {
+        return { status: 'permission_denied' };
+      }
+      throw error;
     }
-    return {
-      status: 'picked',
-      file: {
-        uri: asset.uri,
-        name: asset.fileName ?? 'photo.jpg',
-        mimeType: asset.mimeType ?? 'image/jpeg',
-        size: asset.fileSize,
-      },
-    };
   },
 };

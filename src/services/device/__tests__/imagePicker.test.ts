@@ -36,6 +36,16 @@ test('does not open the camera without the permission', async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
+test('reports a storage permission that is refused on Android 9 as denied', async () => {
+  answerCameraPrompt(true);
+  const error = Object.assign(new Error('User rejected permissions'), {
+    code: 'ERR_USER_REJECTED_PERMISSIONS',
+  });
+  jest.mocked(launchCameraAsync).mockRejectedValueOnce(error);
+
+  expect(await imagePicker.pickImage('camera')).toEqual({ status: 'permission_denied' });
+});
+
 test('the library opens without the camera permission and can be cancelled', async () => {
   answerCameraPrompt(false);
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });

@@ -19,7 +19,10 @@ async function shareFile(file: LocalFile): Promise<void> {
 }
 
 export const fakePrinter: Printer = {
-  printHtml: async (html, pageSize) => recordOutput('printJobs', { html, pageSize }),
+  async printHtml(html, pageSize) {
+    recordOutput('printJobs', { html, pageSize });
+    return true;
+  },
 
   // A page cannot render a PDF, so the file holds the HTML and the tests render it.
   async createPdf(html, pageSize, fileName) {

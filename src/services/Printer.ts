@@ -8,8 +8,11 @@ export interface PageSize {
 
 /** The HTML must inline its fonts and images, and set its margins in a CSS `@page` rule. */
 export interface Printer {
-  /** Opens the system print dialog. Cancelling the dialog is not an error. */
-  printHtml(html: string, pageSize: PageSize): Promise<void>;
+  /**
+   * Opens the system print dialog, and resolves to false when the user cancels it. Android does
+   * not report a cancellation: it resolves to true as soon as the dialog opens.
+   */
+  printHtml(html: string, pageSize: PageSize): Promise<boolean>;
   /** Renders a temporary file. `fileName` includes the `.pdf` extension. */
   createPdf(html: string, pageSize: PageSize, fileName: string): Promise<LocalFile>;
 }

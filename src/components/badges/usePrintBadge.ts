@@ -25,7 +25,8 @@ export function usePrintBadge(eventId: string) {
         regular: await fileStorage.readAssetAsBase64(fontAssets[fontFamilies.regular]),
         semibold: await fileStorage.readAssetAsBase64(fontAssets[fontFamilies.semibold]),
       };
-      await printer.printHtml(renderBadgesHtml(guests.map(createLayout), size, page, fonts), page);
+      const html = renderBadgesHtml(guests.map(createLayout), size, page, fonts);
+      if (!(await printer.printHtml(html, page))) return;
       // Not awaited: on a slow network the next guest at the door must not wait for the server.
       recordPrintedBadges(guests.map(({ id }) => id)).catch(crashReporter.recordError);
     } catch (error) {

@@ -2,23 +2,22 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
 import type { Printer } from '../Printer';
+import { hasErrorCode } from './hasErrorCode';
 import { reserveTemporaryFile } from './temporaryFiles';
 
 // iOS rejects with this code when the user closes the print dialog.
 const CANCELLED_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';
 
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === CANCELLED_ERROR_CODE;
-}
-
 export const printer: Printer = {
   async printHtml(html, pageSize) {
     try {
       await printAsync({ html, ...pageSize });
+      return true;
     } catch (error) {
-      if (!isCancellation(error)) {
-        throw error;
+      if (hasErrorCode(error, CANCELLED_ERROR_CODE)) {
+        return false;
       }
+      throw error;
     }
   },
 

@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 
 import { fileStorage } from '../fileStorage';
@@ -84,4 +85,16 @@ test("builds the upload part that React Native's FormData streams", async () => 
     name: 'guests.csv',
     type: 'text/csv',
   });
+});
+
+test('reads a bundled asset from its local copy as base64', async () => {
+  const localCopy = new File(Paths.cache, 'font.ttf');
+  localCopy.write('font');
+  const downloadedAsset = { uri: 'assets_fonts_regular', localUri: localCopy.uri };
+  jest
+    .spyOn(Asset, 'fromModule')
+    .mockReturnValue({ downloadAsync: async () => downloadedAsset } as Asset);
+
+  expect(await fileStorage.readAssetAsBase64(7)).toBe(btoa('font'));
+  expect(Asset.fromModule).toHaveBeenCalledWith(7);
 });

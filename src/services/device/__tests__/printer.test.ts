@@ -8,18 +8,17 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.f
 const A4 = { width: 595, height: 842 };
 
 test('prints the HTML at the given page size', async () => {
-  await printer.printHtml('<p>Badge</p>', A4);
-
+  expect(await printer.printHtml('<p>Badge</p>', A4)).toBe(true);
   expect(printAsync).toHaveBeenCalledWith({ html: '<p>Badge</p>', width: 595, height: 842 });
 });
 
-test('cancelling the print dialog is not an error', async () => {
+test('resolves to false when the print dialog is cancelled', async () => {
   const error = Object.assign(new Error('Printing did not complete'), {
     code: 'ERR_PRINT_INCOMPLETE',
   });
   jest.mocked(printAsync).mockRejectedValueOnce(error);
 
-  await expect(printer.printHtml('', A4)).resolves.toBeUndefined();
+  await expect(printer.printHtml('', A4)).resolves.toBe(false);
 });
 
 test('a failed print job is an error', async () => {

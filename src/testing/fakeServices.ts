@@ -66,6 +66,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     authBrowser: {
       returnUri: 'tarhab://auth',
       openAuthSession: jest.fn(async () => null),
+      getLaunchUrl: jest.fn(() => null),
       openPage: createAsyncMock(),
     },
     crashReporter: { recordError: jest.fn() },
@@ -76,7 +77,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     layoutDirection: { isRtl: false, textAlignStart: 'left', setRtl: createAsyncMock() },
     network: createFakeNetwork(),
     printer: {
-      printHtml: createAsyncMock(),
+      printHtml: jest.fn(async () => true),
       createPdf: jest.fn(async (_html, _pageSize, name) => ({
         uri: `file:///${name}`,
         name,

@@ -1,7 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useExchangeGrant, useProviderSignIn, useSsoStartUrl, type SsoGrant } from '../../api/sso';
+import {
+  resumeProviderSignIn,
+  useExchangeGrant,
+  useProviderSignIn,
+  useSsoStartUrl,
+  type ProviderOutcome,
+  type SsoGrant,
+} from '../../api/sso';
+import { useServices } from '../../services/ServicesContext';
 import { AppText, Button, Divider, Row, useToast } from '../ui';
 
 type Props = { onCodeSent: (email: string, grant: SsoGrant) => void };
@@ -9,6 +18,7 @@ type Props = { onCodeSent: (email: string, grant: SsoGrant) => void };
 /** Renders nothing unless the server has an identity provider. */
 export default function SingleSignOnButton({ onCodeSent }: Props) {
   const { t } = useTranslation();
+  const services = useServices();
   const showToast = useToast();
   const startUrl = useSsoStartUrl();
   const providerSignIn = useProviderSignIn();
@@ -21,18 +31,25 @@ export default function SingleSignOnButton({ onCodeSent }: Props) {
     });
   }
 
-  function startSignIn(url: string) {
-    providerSignIn.mutate(url, {
-      onSuccess: (outcome) => {
-        if (outcome.kind === 'granted') {
-          finishSignIn(outcome.grant);
-        } else if (outcome.kind !== 'cancelled') {
-          showToast(t(`auth.sso.${outcome.kind}`), 'danger');
-        }
-      },
-      onError: () => showToast(t('auth.sso.failed'), 'danger'),
-    });
+  function handleOutcome(outcome: ProviderOutcome) {
+    if (outcome.kind === 'granted') {
+      finishSignIn(outcome.grant);
+    } else if (outcome.kind !== 'cancelled') {
+      showToast(t(`auth.sso.${outcome.kind}`), 'danger');
+    }
   }
+
+  function showFailure() {
+    showToast(t('auth.sso.failed'), 'danger');
+  }
+
+  const resumeSignIn = useEffectEvent(() => {
+    resumeProviderSignIn(services).then(
+      (outcome) => outcome && handleOutcome(outcome),
+      showFailure,
+    );
+  });
+  useEffect(() => resumeSignIn(), []);
 
   if (!startUrl) return null;
   const rule = (
@@ -54,7 +71,9 @@ export default function SingleSignOnButton({ onCodeSent }: Props) {
         icon="key-outline"
         label={t('auth.sso.action')}
         busy={providerSignIn.isPending || exchangeGrant.isPending}
-        onPress={() => startSignIn(startUrl)}
+        onPress={() =>
+          providerSignIn.mutate(startUrl, { onSuccess: handleOutcome, onError: showFailure })
+        }
       />
     </>
   );

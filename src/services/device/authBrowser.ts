@@ -34,6 +34,12 @@ export function createAuthBrowser(): AuthBrowser {
       }
     },
 
+    // Only Android's browser outlives the app. `getInitialURL` misses a link to a restored activity.
+    getLaunchUrl() {
+      const url = Platform.OS === 'android' ? Linking.getLinkingURL() : null;
+      return url?.startsWith(returnUri) ? url : null;
+    },
+
     async openPage(url) {
       await openBrowserAsync(url);
     },

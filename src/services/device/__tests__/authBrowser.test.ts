@@ -6,6 +6,7 @@ import { createAuthBrowser } from '../authBrowser';
 
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `com.tarhab.app://${path}`,
+  getLinkingURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-web-browser', () => ({
@@ -46,6 +47,20 @@ test('accepts a link that Android delivers just after reporting a dismissal', as
   await jest.runAllTimersAsync();
 
   expect(await result).toBe(RETURN_URL);
+});
+
+test('returns the return URL that relaunched the app on Android', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(Linking.getLinkingURL).mockReturnValue(RETURN_URL);
+
+  expect(createAuthBrowser().getLaunchUrl()).toBe(RETURN_URL);
+});
+
+test('ignores a launch URL that is not a return URL', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(Linking.getLinkingURL).mockReturnValue('com.tarhab.app://events');
+
+  expect(createAuthBrowser().getLaunchUrl()).toBeNull();
 });
 
 test('opens a page in the in-app browser', async () => {

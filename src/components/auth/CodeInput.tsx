@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { toAsciiDigits } from '../../utils/digits';
-import { AppText } from '../ui';
+import { AppText, useIosAnnouncement } from '../ui';
 
 export const CODE_LENGTH = 6;
 
@@ -22,6 +22,7 @@ export default function CodeInput({ label, value, error, onChange }: Props) {
   const { isRtl } = useServices().layoutDirection;
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
+  useIosAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -42,6 +43,7 @@ export default function CodeInput({ label, value, error, onChange }: Props) {
         </View>
         <TextInput
           aria-label={label}
+          accessibilityHint={error}
           value={value}
           onChangeText={(text) =>
             onChange(toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))
@@ -57,7 +59,7 @@ export default function CodeInput({ label, value, error, onChange }: Props) {
         />
       </View>
       {error !== undefined && (
-        <AppText role="alert" variant="small" color="danger">
+        <AppText role="alert" aria-live="polite" variant="small" color="danger">
           {error}
         </AppText>
       )}

@@ -34,6 +34,8 @@ export default function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
+      // Unlike View, Text does not pass `aria-live` to Android.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[
         typography[variant],

@@ -6,6 +6,7 @@ import type { ButtonAction } from './Button';
 import Icon, { type IconName } from './Icon';
 import Row from './Row';
 import Touchable from './Touchable';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -36,6 +37,7 @@ export default function Banner({
 }: Props) {
   const { colors } = useTheme();
   const { foreground, container } = tones[tone];
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <Row

@@ -3,10 +3,13 @@ import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 type Props = { message: string | undefined };
 
 export default function FieldError({ message }: Props) {
+  useIosAnnouncement(message);
+
   if (!message) return null;
   return (
     <Row gap="xs" role="alert" aria-live="polite" style={styles.row}>

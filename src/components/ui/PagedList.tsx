@@ -87,6 +87,7 @@ export default function PagedList<Item>({
     return (
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, styles.placeholder, { paddingBottom }]}
       >

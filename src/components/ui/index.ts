@@ -55,3 +55,4 @@ export { useBottomInset } from './layout';
 export { useConfirm, useToast } from './overlay/OverlayContext';
 export { default as OverlayProvider } from './overlay/OverlayProvider';
 export { ScreenBannerContext } from './ScreenBannerContext';
+export { useIosAnnouncement } from './useIosAnnouncement';

@@ -1,17 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useVerifyCode } from '../../api/accounts';
 import CodeInput, { CODE_LENGTH } from '../../components/auth/CodeInput';
 import ResendCodeButton from '../../components/auth/ResendCodeButton';
-import { AppText, Button, Screen, ScreenHeader } from '../../components/ui';
+import { AppText, Button, Screen, ScreenHeader, useBottomInset } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
+import { sizes, spacing } from '../../theme';
 import { isolateLtr } from '../../utils/bidi';
+
+/** Keeps the error and the submit button under the code above the keyboard too. */
+const KEYBOARD_CLEARANCE = 2 * sizes.control + spacing.lg;
 
 export default function VerifyCodeScreen({ route }: RootScreenProps<'VerifyCode'>) {
   const { email, ssoGrant } = route.params;
   const { t } = useTranslation();
+  const bottomInset = useBottomInset();
   const verifyCode = useVerifyCode(ssoGrant);
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -47,26 +53,36 @@ export default function VerifyCodeScreen({ route }: RootScreenProps<'VerifyCode'
   }
 
   return (
-    <Screen header={<ScreenHeader />} scroll>
-      <AppText role="heading" variant="title">
-        {t('auth.code.title')}
-      </AppText>
-      <View>
-        <AppText color="textSecondary">{t('auth.code.instructions')}</AppText>
-        <AppText variant="bodyStrong">{isolateLtr(email)}</AppText>
-      </View>
-      <CodeInput
-        label={t('auth.code.label')}
-        value={code}
-        error={errorMessage}
-        onChange={changeCode}
-      />
-      <Button
-        label={t('auth.code.submit')}
-        busy={verifyCode.isPending}
-        onPress={() => submitCode(code)}
-      />
-      <ResendCodeButton email={email} />
+    <Screen header={<ScreenHeader />}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xxl }]}
+      >
+        <AppText role="heading" variant="title">
+          {t('auth.code.title')}
+        </AppText>
+        <View>
+          <AppText color="textSecondary">{t('auth.code.instructions')}</AppText>
+          <AppText variant="bodyStrong">{isolateLtr(email)}</AppText>
+        </View>
+        <CodeInput
+          label={t('auth.code.label')}
+          value={code}
+          error={errorMessage}
+          onChange={changeCode}
+        />
+        <Button
+          label={t('auth.code.submit')}
+          busy={verifyCode.isPending}
+          onPress={() => submitCode(code)}
+        />
+        <ResendCodeButton email={email} />
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

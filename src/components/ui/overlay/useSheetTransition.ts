@@ -22,17 +22,20 @@ export function useSheetTransition({ visible, onClose, onClosed }: Options) {
   if (visible && !isMounted) setIsMounted(true);
 
   useEffect(() => {
-    wasOpenedRef.current ||= visible;
-    if (!wasOpenedRef.current) return;
+    if (!isMounted) return;
+    wasOpenedRef.current = true;
     progress.set(withTiming(visible ? 1 : 0, { duration: TRANSITION_MS }));
     if (visible) return;
-    const unmountTimer = setTimeout(() => setIsMounted(false), TRANSITION_MS);
-    const closedTimer = setTimeout(() => notifyClosed(), TRANSITION_MS + MODAL_DISMISSAL_MS);
-    return () => {
-      clearTimeout(unmountTimer);
-      clearTimeout(closedTimer);
-    };
-  }, [visible, progress]);
+    const timer = setTimeout(() => setIsMounted(false), TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, [visible, isMounted, progress]);
+
+  // The delay starts at the unmount, which a busy JavaScript thread can postpone.
+  useEffect(() => {
+    if (isMounted || !wasOpenedRef.current) return;
+    const timer = setTimeout(() => notifyClosed(), MODAL_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, [isMounted]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({

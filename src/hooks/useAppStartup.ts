@@ -1,3 +1,4 @@
+import { tzOffset } from '@date-fns/tz';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
@@ -10,8 +11,23 @@ import { usePendingChangesStore } from '../stores/pendingChangesStore';
 import { selectLanguage, usePreferencesStore } from '../stores/preferencesStore';
 import { fontAssets } from '../theme';
 
+const RIYADH_OFFSET_MINUTES = 180;
+
+/** Every date depends on the phone's `Intl` data, and @date-fns/tz does not throw when it fails. */
+function checkTimeZoneSupport({ crashReporter }: Services): void {
+  const offsetMinutes = tzOffset('Asia/Riyadh', new Date());
+  if (offsetMinutes !== RIYADH_OFFSET_MINUTES) {
+    crashReporter.recordError(
+      new RangeError(
+        `The offset of Asia/Riyadh is ${offsetMinutes}, expected ${RIYADH_OFFSET_MINUTES}.`,
+      ),
+    );
+  }
+}
+
 async function startApp(services: Services, apiUrl: string): Promise<void> {
   const { crashReporter, layoutDirection, network } = services;
+  checkTimeZoneSupport(services);
   connectQueryManagers(network);
   configureHttpClient(apiUrl, (error) => {
     expireSession(services, error).catch(crashReporter.recordError);

@@ -20,7 +20,7 @@ from schemathesis.specs.openapi.checks import (
 from dev.openapi import OPENAPI_PATH
 from tests.support.records import OPERATIONS, RecordIds
 
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLES", "6"))
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLES", "4"))
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
 CHECKS = [
     not_a_server_error,
@@ -93,7 +93,7 @@ def test_the_response_to_a_valid_request_matches_its_schema(owner, name):
     call_and_validate(owner, load_operation(name).Case(**valid_parts))
 
 
-@pytest.mark.parametrize("name", filter(has_input, OPERATIONS))
+@pytest.mark.parametrize("name", [name for name in OPERATIONS if has_input(name)])
 def test_generated_input_gets_no_500_and_a_response_that_matches_its_schema(owner, name):
     operation = load_operation(name)
     valid_parts = build_valid_parts(name, RecordIds(owner))

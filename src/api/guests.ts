@@ -33,6 +33,12 @@ export function useUpdateGuest() {
   );
 }
 
+export function useRecordRsvp(guestId: string) {
+  return useApiMutation((body: RequestBody<'put', '/guests/{guest_id}/rsvp'>) =>
+    sendRequest('put', '/guests/{guest_id}/rsvp', { path: { guest_id: guestId }, body }),
+  );
+}
+
 export function useAddContactsAsGuests(eventId: string) {
   return useApiMutation((body: RequestBody<'post', '/events/{event_id}/guests/contacts'>) =>
     sendRequest('post', '/events/{event_id}/guests/contacts', {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportOptions, ImportReport } from '../../api/guestImport';
 import { useTicketTypes } from '../../api/registration';
 import { joinDetails } from '../../utils/bidi';
+import { useSendTicketsLabel } from '../guests/useSendTicketsLabel';
 import { useTicketTypeOptions } from '../guests/useTicketTypeOptions';
 import { ListRow, RowGroup, SelectSheet, SwitchRow } from '../ui';
 import ColumnMappingSheet from './ColumnMappingSheet';
@@ -28,6 +29,7 @@ export default function ImportSettings({
 }: Props) {
   const { t } = useTranslation();
   const targetOptions = useTargetOptions(eventId);
+  const sendTicketsLabel = useSendTicketsLabel(eventId);
   const ticketTypeOptions = useTicketTypeOptions(useTicketTypes(eventId).data?.items ?? []);
   const [openSheet, setOpenSheet] = useState<'columns' | 'sheet' | 'ticket_type' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -77,7 +79,7 @@ export default function ImportSettings({
         {report.emailCount > 0 && (
           <SwitchRow
             icon="email-outline"
-            title={t('guests.send_tickets')}
+            title={sendTicketsLabel}
             subtitle={t('guest_import.preview.email_count', { count: report.emailCount })}
             value={sendsTickets}
             onChange={onChangeSendsTickets}

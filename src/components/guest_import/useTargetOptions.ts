@@ -17,6 +17,9 @@ const GUEST_TARGETS = [
   'phone',
   'company',
   'ticket_type',
+  'note',
+  'vip',
+  'companion_allowance',
   'status',
 ] as const;
 

@@ -7,6 +7,7 @@ import { useAddContactsAsGuests } from '../../api/guests';
 import { useTicketTypes } from '../../api/registration';
 import { FormSelectField, FormSheet, FormSwitchField, requiredText } from '../form';
 import { useToast } from '../ui';
+import { useSendTicketsLabel } from './useSendTicketsLabel';
 import { findDefaultTicketType, useTicketTypeOptions } from './useTicketTypeOptions';
 
 const ticketOptionsSchema = z.object({ ticketTypeId: requiredText(), sendTickets: z.boolean() });
@@ -17,6 +18,7 @@ export default function ContactGuestsSheet({ eventId, contactIds, onClose, onAdd
   const { t } = useTranslation();
   const showToast = useToast();
   const ticketTypes = useTicketTypes(eventId).data?.items ?? [];
+  const sendTicketsLabel = useSendTicketsLabel(eventId);
   const ticketTypeOptions = useTicketTypeOptions(ticketTypes);
   const addContacts = useAddContactsAsGuests(eventId);
   const form = useForm({
@@ -54,7 +56,7 @@ export default function ContactGuestsSheet({ eventId, contactIds, onClose, onAdd
       <FormSwitchField
         control={form.control}
         name="sendTickets"
-        label={t('guests.send_tickets')}
+        label={sendTicketsLabel}
         hint={t('guests.contacts.send_tickets_hint')}
       />
     </FormSheet>

@@ -13,6 +13,7 @@ import GuestScanHistory from '../checkin/GuestScanHistory';
 import TicketPaymentCard from '../registration/TicketPaymentCard';
 import { ActionMenu, Banner, Button, Footer, IconButton, Screen, ScreenHeader } from '../ui';
 import GuestDetailsCard from './GuestDetailsCard';
+import GuestInvitationSection from './GuestInvitationSection';
 import GuestProfile from './GuestProfile';
 import GuestTicketCard from './GuestTicketCard';
 import { useGuestActions } from './useGuestActions';
@@ -27,6 +28,7 @@ export default function GuestDetailView({ event, guest, onRefresh }: Props) {
   const [isBadgeOpen, setIsBadgeOpen] = useState(false);
   const offlineReason = useIsOnline() ? undefined : t('guests.needs_connection');
   const isCancelled = guest.status === 'cancelled';
+  const isDeclined = guest.rsvpStatus === 'declined';
   const { contactId } = useGuest(guest.id).data ?? {};
 
   const headerActions = (
@@ -94,11 +96,12 @@ export default function GuestDetailView({ event, guest, onRefresh }: Props) {
     >
       <GuestProfile guest={guest} timeZone={event.timezone} />
       {isCancelled ? (
-        <Banner icon="ticket-outline" message={t('guests.detail.cancelled_notice')} />
+        <Banner icon="ticket-outline" message={t(isDeclined ? 'guests.detail.declined_notice' : 'guests.detail.cancelled_notice')} />
       ) : (
         <GuestTicketCard event={event} guest={guest} />
       )}
       <TicketPaymentCard guest={guest} />
+      <GuestInvitationSection event={event} guest={guest} />
       <GuestDetailsCard event={event} guest={guest} />
       <GuestScanHistory eventId={event.id} guestId={guest.id} timeZone={event.timezone} />
       <BadgeSheet

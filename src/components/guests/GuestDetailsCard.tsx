@@ -34,6 +34,7 @@ export default function GuestDetailsCard({ event, guest }: Props) {
   }
 
   const rows = [
+    { key: 'note', label: t('guests.form.note'), value: guest.note },
     { key: 'email', label: t('guests.form.email'), value: guest.email && isolateLtr(guest.email) },
     { key: 'phone', label: t('guests.form.phone'), value: guest.phone && formatPhone(guest.phone) },
     {

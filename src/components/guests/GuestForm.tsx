@@ -4,11 +4,12 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useEvent } from '../../api/events';
 import { useCreateGuest, useUpdateGuest, type Guest } from '../../api/guests';
 import type { FormField, TicketType } from '../../api/registration';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isolateText } from '../../utils/bidi';
-import { FormScreen, FormSelectField, FormSwitchField, FormTextField } from '../form';
+import { FormNumberField, FormScreen, FormSelectField, FormSwitchField, FormTextField } from '../form';
 import { SectionHeader, useToast } from '../ui';
 import AnswerField from './AnswerField';
 import {
@@ -43,6 +44,8 @@ export default function GuestForm({ eventId, guest, ticketTypes, formFields: fie
   const { control } = form;
   const hasEmail = useWatch({ control, name: 'email' }).trim() !== '';
   const questions = formFields.filter((field) => !isCompanyField(field));
+  const isInvitationOnly = useEvent(eventId).data?.isInvitationOnly ?? false;
+  const isInvitee = guest ? !!guest.rsvpStatus && !guest.hostGuestId : isInvitationOnly;
 
   async function saveGuest(values: GuestFormOutput) {
     const changes = selectChanges(values, defaultValues, formFields);
@@ -105,8 +108,24 @@ export default function GuestForm({ eventId, guest, ticketTypes, formFields: fie
         label={t('guests.form.ticket_type')}
         options={ticketTypeOptions}
       />
+      {isInvitee && (
+        <FormNumberField
+          control={control}
+          name="companionAllowance"
+          label={t('guests.form.allowance')}
+          hint={t('guests.form.allowance_hint')}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('guests.form.note')}
+        hint={t('guests.form.note_hint')}
+        optional
+      />
+      <FormSwitchField control={control} name="isVip" label={t('guests.status.vip')} />
       {!guest && hasEmail && (
-        <FormSwitchField control={control} name="sendTicket" label={t('guests.form.send_ticket')} />
+        <FormSwitchField control={control} name="sendTicket" label={t(isInvitee ? 'guests.form.send_invitation' : 'guests.form.send_ticket')} />
       )}
       {questions.length > 0 && <SectionHeader title={t('guests.form.questions')} />}
       {questions.map((field) => (

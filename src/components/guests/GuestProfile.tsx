@@ -5,6 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { CachedGuest } from '../../offline/checkin/types';
 import { spacing } from '../../theme';
 import { AppText, Avatar, Row, StatusBadge } from '../ui';
+import RsvpBadge from './RsvpBadge';
 
 type Props = { guest: CachedGuest; timeZone: string };
 
@@ -13,6 +14,7 @@ export default function GuestProfile({ guest, timeZone }: Props) {
   const { formatTime } = useFormatters();
 
   function renderStatus() {
+    if (guest.rsvpStatus === 'declined') return <RsvpBadge status="declined" />;
     if (guest.status === 'cancelled') {
       return <StatusBadge label={t('guests.status.cancelled')} tone="danger" />;
     }
@@ -32,6 +34,11 @@ export default function GuestProfile({ guest, timeZone }: Props) {
         </AppText>
         <Row gap="sm" wrap>
           {renderStatus()}
+          {guest.isVip && <StatusBadge label={t('guests.status.vip')} tone="primary" icon="star" />}
+          {guest.isWalkIn && <StatusBadge label={t('guests.status.walk_in')} tone="info" />}
+          {guest.isOverCapacity && (
+            <StatusBadge label={t('guests.status.over_capacity')} tone="warning" />
+          )}
           {guest.company ? (
             <AppText variant="small" color="textSecondary" style={styles.company}>
               {guest.company}

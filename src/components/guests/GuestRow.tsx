@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { CachedGuest } from '../../offline/checkin/types';
-import { AppText, Avatar, Icon, ListRow, Row, StatusBadge } from '../ui';
+import { AppText, Icon, ListRow, Row, StatusBadge } from '../ui';
+import GuestAvatar from './GuestAvatar';
+import { getRsvpStatus } from './rsvp';
+import RsvpBadge from './RsvpBadge';
 
 type Props = {
   guest: CachedGuest;
@@ -20,10 +23,11 @@ export default function GuestRow({ guest, subtitle, timeZone, onPress, control }
   const { formatTime } = useFormatters();
 
   function renderStatus() {
-    if (guest.status === 'cancelled') {
+    const rsvpStatus = getRsvpStatus(guest);
+    if (guest.status === 'cancelled' && !rsvpStatus) {
       return <StatusBadge label={t('guests.status.cancelled')} tone="danger" />;
     }
-    if (guest.checkedInAt) {
+    if (guest.checkedInAt && guest.status === 'registered') {
       const time = formatTime(guest.checkedInAt, timeZone);
       return (
         <Row gap="xs" accessible aria-label={t('guests.status.checked_in_at', { time })}>
@@ -34,7 +38,10 @@ export default function GuestRow({ guest, subtitle, timeZone, onPress, control }
         </Row>
       );
     }
-    return guest.paymentDue && <StatusBadge label={t('guests.status.unpaid')} tone="warning" />;
+    if (guest.paymentDue && (rsvpStatus ?? 'accepted') === 'accepted') {
+      return <StatusBadge label={t('guests.status.unpaid')} tone="warning" />;
+    }
+    return rsvpStatus && <RsvpBadge status={rsvpStatus} />;
   }
 
   return (
@@ -42,7 +49,7 @@ export default function GuestRow({ guest, subtitle, timeZone, onPress, control }
       title={guest.name}
       subtitle={subtitle}
       subtitleLines={1}
-      leading={<Avatar name={guest.name} />}
+      leading={<GuestAvatar guest={guest} />}
       trailing={control ? undefined : renderStatus()}
       control={control}
       showChevron={false}

@@ -23,18 +23,20 @@ export default function GuestTicketCard({ event, guest }: Props) {
   const guestAction = useGuestAction(guest.id);
   const showError = (error: Error) => showToast(error.message, 'danger');
   const { email } = guest;
+  // Until an invitee answers, their link and email are the invitation.
+  const kind = guest.rsvpStatus === 'pending' ? 'invitation' : 'ticket';
 
   const shareTicket = useMutation({
     mutationFn: async () => {
       const { url } = await fetchTicketLink(guest.id);
-      await shareService.shareText(t('guests.ticket.share_text', { event: event.name, url }));
+      await shareService.shareText(t(`guests.${kind}.share_text`, { event: event.name, url }));
     },
     onError: showError,
   });
 
   function emailTicket(address: string) {
     guestAction.mutate('resend-ticket', {
-      onSuccess: () => showToast(t('guests.ticket.emailed', { email: isolateLtr(address) })),
+      onSuccess: () => showToast(t(`guests.${kind}.emailed`, { email: isolateLtr(address) })),
       onError: showError,
     });
   }
@@ -64,7 +66,7 @@ export default function GuestTicketCard({ event, guest }: Props) {
           compact
           variant="secondary"
           icon="share-variant-outline"
-          label={t('guests.ticket.share')}
+          label={t(`guests.${kind}.share`)}
           busy={shareTicket.isPending}
           onPress={() => shareTicket.mutate()}
         />
@@ -73,7 +75,7 @@ export default function GuestTicketCard({ event, guest }: Props) {
             compact
             variant="secondary"
             icon="email-outline"
-            label={t('guests.ticket.email')}
+            label={t(`guests.${kind}.email`)}
             busy={guestAction.isPending}
             onPress={() => emailTicket(email)}
           />

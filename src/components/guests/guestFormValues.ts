@@ -4,10 +4,12 @@ import type { Guest } from '../../api/guests';
 import type { FormField, TicketType } from '../../api/registration';
 import { pickChangedFields } from '../../offline/mutations/requests';
 import { normalizeSearchText } from '../../utils/search';
-import { optionalEmail, optionalPhone, optionalText, requiredText } from '../form';
+import { optionalEmail, optionalPhone, optionalText, requiredInteger, requiredText } from '../form';
 import { findDefaultTicketType } from './useTicketTypeOptions';
 
-const MAX_NAME_LENGTH = 120;
+export const MAX_NAME_LENGTH = 120;
+const MAX_NOTE_LENGTH = 120;
+const MAX_COMPANION_ALLOWANCE = 10;
 
 // The same pattern as in the server's `guests/company.py`.
 const COMPANY_LABEL_PATTERN =
@@ -20,6 +22,9 @@ export const guestSchema = z.object({
   phone: optionalPhone(),
   company: optionalText(MAX_NAME_LENGTH),
   ticketTypeId: requiredText(),
+  note: optionalText(MAX_NOTE_LENGTH),
+  isVip: z.boolean(),
+  companionAllowance: requiredInteger({ min: 0, max: MAX_COMPANION_ALLOWANCE }),
   answers: z.record(z.string(), z.union([z.string(), z.boolean()])),
   sendTicket: z.boolean(),
 });
@@ -48,6 +53,9 @@ export function buildDefaultValues(
     phone: guest?.phone ?? '',
     company: guest?.company ?? '',
     ticketTypeId: guest?.ticketTypeId ?? findDefaultTicketType(ticketTypes)?.id ?? '',
+    note: guest?.note ?? '',
+    isVip: guest?.isVip ?? false,
+    companionAllowance: String(guest?.companionAllowance ?? 0),
     answers: Object.fromEntries(answers),
     sendTicket: !guest,
   };
@@ -59,7 +67,10 @@ export function selectChanges(
   initial: GuestFormValues,
   formFields: readonly FormField[],
 ) {
-  const initialDetails = Object.entries(initial).map(([name, value]) => [name, value || null]);
+  const initialDetails = Object.entries({
+    ...initial,
+    companionAllowance: Number(initial.companionAllowance),
+  }).map(([name, value]) => [name, value === '' ? null : value]);
   const changes = pickChangedFields(Object.fromEntries(initialDetails), details);
   const companyFields = 'company' in changes ? formFields.filter(isCompanyField) : [];
   return {

@@ -28,7 +28,12 @@ export function useGuestActions(guest: CachedGuest) {
   async function confirmAction(action: 'cancel' | 'erase') {
     const isConfirmed = await confirm({
       title: t(`guests.${action}.title`, { name }),
-      message: t(`guests.${action}.message`),
+      message: [
+        t(`guests.${action}.message`),
+        guest.companionAllowance > 0 && t(`guests.${action}.companions`),
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: t(`guests.${action}.action`),
       cancelLabel: t(`guests.${action}.keep`),
       destructive: true,

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useEvent } from '../../api/events';
 import type { Audience } from '../../api/messages';
 import { useTicketTypes } from '../../api/registration';
 import { Field, FilterChips, SelectField } from '../ui';
 
 const AUDIENCES: Audience[] = ['all', 'not_checked_in', 'ticket_type', 'checked_in'];
+const INVITATION_AUDIENCES: Audience[] = ['rsvp_pending', 'rsvp_accepted', 'rsvp_declined', ...AUDIENCES];
 
 export type AudienceChoice = { audience: Audience; ticketTypeId?: string };
 
@@ -17,13 +19,14 @@ type Props = {
 export default function AudienceField({ eventId, value, onChange }: Props) {
   const { t } = useTranslation();
   const ticketTypes = useTicketTypes(eventId).data?.items ?? [];
+  const audiences = useEvent(eventId).data?.isInvitationOnly ? INVITATION_AUDIENCES : AUDIENCES;
 
   return (
     <>
       <Field label={t('messages.compose.audience')}>
         <FilterChips
           label={t('messages.compose.audience')}
-          options={AUDIENCES.map((audience) => ({
+          options={audiences.map((audience) => ({
             value: audience,
             label: t(`messages.audience.${audience}`),
           }))}

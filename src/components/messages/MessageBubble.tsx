@@ -11,10 +11,12 @@ type Props = {
   content: Pick<MessageContent, 'language' | 'subject' | 'body' | 'whatsapp'>;
   /** Defaults to the variables' labels. */
   values?: Partial<VariableValues> | null;
+  /** False for invitees who have not accepted, whose email has no QR code. */
+  hasTickets?: boolean;
 };
 
 /** A message as its recipient sees it. */
-export default function MessageBubble({ content, values: knownValues }: Props) {
+export default function MessageBubble({ content, values: knownValues, hasTickets = true }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { language, subject, body, whatsapp } = content;
@@ -42,7 +44,7 @@ export default function MessageBubble({ content, values: knownValues }: Props) {
         {subject ? <FilledText {...textProps} text={subject} variant="bodyStrong" /> : null}
         {subject && !whatsapp ? <Divider /> : null}
         <FilledText {...textProps} text={body} />
-        {!whatsapp && hasTicketLink && qrCode}
+        {!whatsapp && hasTicketLink && hasTickets && qrCode}
         {whatsapp?.footer ? (
           <FilledText {...textProps} text={whatsapp.footer} variant="small" />
         ) : null}

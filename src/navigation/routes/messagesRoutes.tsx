@@ -1,4 +1,4 @@
-import type { Channel } from '../../api/messages';
+import type { Audience, Channel } from '../../api/messages';
 import MessageLogScreen from '../../screens/messages/MessageLogScreen';
 import MessageTemplateListScreen from '../../screens/messages/MessageTemplateListScreen';
 import MessageTemplateScreen from '../../screens/messages/MessageTemplateScreen';
@@ -8,7 +8,7 @@ import WhatsAppSettingsScreen from '../../screens/messages/WhatsAppSettingsScree
 import { RootStack } from '../RootStack';
 
 export type MessagesParamList = {
-  NewMessage: { eventId: string };
+  NewMessage: { eventId: string; audience?: Audience };
   MessageLog: { messageId: string };
   MessageTemplateList: { channel: Channel };
   /** Without `templateId`, a new email template. */

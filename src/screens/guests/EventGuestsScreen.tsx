@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import GuestListMenu from '../../components/guests/GuestListMenu';
 import GuestRow from '../../components/guests/GuestRow';
+import RsvpSummary from '../../components/guests/RsvpSummary';
+import { useFilteredGuests, type GuestListFilter } from '../../components/guests/useFilteredGuests';
 import { useGuestSubtitle } from '../../components/guests/useGuestSubtitle';
 import {
   Banner,
@@ -19,16 +21,19 @@ import {
 } from '../../components/ui';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { GuestFilter } from '../../offline/checkin/types';
 import { useGuestCache } from '../../offline/checkin/useGuestCache';
 
 const FILTER_LABEL_KEYS = {
   all: 'common.all',
+  accepted: 'guests.rsvp.filter.accepted',
+  pending: 'guests.rsvp.filter.pending',
+  declined: 'guests.rsvp.filter.declined',
   checkedIn: 'guests.list.checked_in',
   notYet: 'guests.list.not_yet',
   cancelled: 'guests.list.cancelled',
-} as const satisfies Record<GuestFilter, string>;
-const FILTERS = Object.keys(FILTER_LABEL_KEYS) as GuestFilter[];
+} as const satisfies Record<GuestListFilter, string>;
+const INVITATION_FILTERS = Object.keys(FILTER_LABEL_KEYS) as GuestListFilter[];
+const REGISTRATION_FILTERS: GuestListFilter[] = ['all', 'checkedIn', 'notYet', 'cancelled'];
 
 export default function EventGuestsScreen() {
   const { t } = useTranslation();
@@ -36,18 +41,20 @@ export default function EventGuestsScreen() {
   const event = useCurrentEvent();
   const isOnline = useIsOnline();
   const cache = useGuestCache(event.id);
-  const getSubtitle = useGuestSubtitle(event.id);
-  const [filter, setFilter] = useState<GuestFilter>('all');
+  const getSubtitle = useGuestSubtitle(event.id, cache);
+  const { isInvitationOnly } = event;
+  const filters = isInvitationOnly ? INVITATION_FILTERS : REGISTRATION_FILTERS;
+  const [chosenFilter, setFilter] = useState<GuestListFilter>('all');
+  const filter = filters.includes(chosenFilter) ? chosenFilter : 'all';
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
-  const guests = useMemo(
-    () => cache.listGuests(filter, deferredSearch),
-    [cache, filter, deferredSearch],
-  );
+  const { guests, counts } = useFilteredGuests(cache, filter, deferredSearch, isInvitationOnly);
 
   const eventId = event.id;
   const isComplete = cache.status === 'ready';
   const hasGuests = cache.counts.all > 0;
+  const showsRsvpSummary = isInvitationOnly && hasGuests && filter === 'all' && !search;
+  const emptyMessage = t(isInvitationOnly ? 'guests.rsvp.empty_message' : 'guests.list.empty_message');
   const takesGuests = event.status !== 'cancelled';
   const offlineReason = isOnline ? undefined : t('guests.needs_connection');
   const openImport = () => navigation.navigate('GuestImport', { eventId });
@@ -91,10 +98,10 @@ export default function EventGuestsScreen() {
             label={t('guests.list.filter')}
             value={filter}
             onChange={setFilter}
-            options={FILTERS.map((value) => ({
+            options={filters.map((value) => ({
               value,
               label: t(FILTER_LABEL_KEYS[value]),
-              count: cache.counts[value],
+              count: counts[value],
             }))}
           />
         )}
@@ -108,6 +115,7 @@ export default function EventGuestsScreen() {
       <PagedList
         key={filter}
         items={guests}
+        header={showsRsvpSummary && <RsvpSummary event={event} counts={counts} />}
         keyExtractor={(guest) => guest.id}
         renderItem={(guest) => (
           <GuestRow
@@ -125,7 +133,7 @@ export default function EventGuestsScreen() {
         empty={{
           icon: 'account-group-outline',
           title: t('guests.list.empty_title'),
-          message: t(takesGuests ? 'guests.list.empty_message' : 'guests.list.event_cancelled'),
+          message: takesGuests ? emptyMessage : t('guests.list.event_cancelled'),
           action: takesGuests
             ? { label: t('guests.list.empty_action'), icon: 'tray-arrow-down', onPress: openImport }
             : undefined,

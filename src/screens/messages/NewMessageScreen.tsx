@@ -15,6 +15,7 @@ import MessageBubble from '../../components/messages/MessageBubble';
 import RecipientSummary from '../../components/messages/RecipientSummary';
 import SendMessageButton from '../../components/messages/SendMessageButton';
 import SendTestButton from '../../components/messages/SendTestButton';
+import { suggestTemplate } from '../../components/messages/suggestTemplate';
 import TemplateSelectField from '../../components/messages/TemplateSelectField';
 import { useWhatsAppPrompt } from '../../components/messages/useWhatsAppPrompt';
 import {
@@ -31,7 +32,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/types';
 
 export default function NewMessageScreen({ route, navigation }: RootScreenProps<'NewMessage'>) {
-  const { eventId } = route.params;
+  const { eventId, audience: initialAudience = 'all' } = route.params;
   const { t } = useTranslation();
   const { language } = useFormatters();
   const isOnline = useIsOnline();
@@ -41,14 +42,14 @@ export default function NewMessageScreen({ route, navigation }: RootScreenProps<
   const dailyLimit = useWhatsAppStatus().data?.sender?.dailyLimit ?? Infinity;
   const [channel, setChannel] = useState<Channel>('email');
   const [templateId, setTemplateId] = useState<string>();
-  const [audience, setAudience] = useState<AudienceChoice>({ audience: 'all' });
+  const [audience, setAudience] = useState<AudienceChoice>({ audience: initialAudience });
 
   const templates = templatesQuery.data?.items.filter((item) => item.channel === channel) ?? [];
   const readyTemplates = templates.filter((item) => item.status === 'ready');
   const template =
     readyTemplates.find((item) => item.id === templateId) ??
-    readyTemplates.find((item) => item.language === language) ??
-    readyTemplates[0];
+    suggestTemplate(readyTemplates, language, initialAudience);
+  const hasTickets = audience.audience !== 'rsvp_pending' && audience.audience !== 'rsvp_declined';
   const hasAudience = audience.audience !== 'ticket_type' || !!audience.ticketTypeId;
   const selection = template && hasAudience ? { templateId: template.id, ...audience } : null;
   const previewQuery = useMessagePreview(eventId, selection);
@@ -97,6 +98,7 @@ export default function NewMessageScreen({ route, navigation }: RootScreenProps<
         <Field label={t('messages.preview.title')}>
           <MessageBubble
             content={template}
+            hasTickets={hasTickets}
             values={preview?.values ?? (eventName ? { eventName } : null)}
           />
         </Field>

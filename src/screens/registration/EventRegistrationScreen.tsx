@@ -4,7 +4,7 @@ import { useFormFields, useTicketTypes } from '../../api/registration';
 import QueryScreen from '../../components/app/QueryScreen';
 import FormBuilder from '../../components/registration/FormBuilder';
 import TicketTypeSection from '../../components/registration/TicketTypeSection';
-import { Screen } from '../../components/ui';
+import { Banner, Screen } from '../../components/ui';
 import { useCurrentEvent } from '../../hooks/useCurrentEvent';
 
 export default function EventRegistrationScreen() {
@@ -25,7 +25,7 @@ export default function EventRegistrationScreen() {
                 onRefresh={() =>
                   Promise.all([ticketTypesQuery.refetch(), formFieldsQuery.refetch()])
                 }
-                header={<TicketTypeSection event={event} ticketTypes={ticketTypes.items} />}
+                header={<>{event.isInvitationOnly && <Banner tone="info" icon="email-outline" message={t('registration.invitation_only')} />}<TicketTypeSection event={event} ticketTypes={ticketTypes.items} /></>}
               />
             </Screen>
           )}

@@ -16,6 +16,9 @@ const INITIAL_VALUES: GuestFormValues = {
   phone: '',
   company: 'Najm',
   ticketTypeId: 'general',
+  note: '',
+  isVip: false,
+  companionAllowance: '0',
   answers: { employer: 'Najm', meal: 'Fish' },
   sendTicket: false,
 };
@@ -38,4 +41,8 @@ test('the company also answers the form’s company question', () => {
     company: 'Wadi',
     answers: { employer: 'Wadi' },
   });
+});
+
+test('a changed allowance is sent as a number', () => {
+  expect(selectEdits({ companionAllowance: '2' })).toEqual({ companionAllowance: 2, answers: {} });
 });

@@ -96,7 +96,12 @@ export default function GuestDetailView({ event, guest, onRefresh }: Props) {
     >
       <GuestProfile guest={guest} timeZone={event.timezone} />
       {isCancelled ? (
-        <Banner icon="ticket-outline" message={t(isDeclined ? 'guests.detail.declined_notice' : 'guests.detail.cancelled_notice')} />
+        <Banner
+          icon="ticket-outline"
+          message={t(
+            isDeclined ? 'guests.detail.declined_notice' : 'guests.detail.cancelled_notice',
+          )}
+        />
       ) : (
         <GuestTicketCard event={event} guest={guest} />
       )}

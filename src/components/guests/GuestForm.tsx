@@ -9,7 +9,13 @@ import { useCreateGuest, useUpdateGuest, type Guest } from '../../api/guests';
 import type { FormField, TicketType } from '../../api/registration';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isolateText } from '../../utils/bidi';
-import { FormNumberField, FormScreen, FormSelectField, FormSwitchField, FormTextField } from '../form';
+import {
+  FormNumberField,
+  FormScreen,
+  FormSelectField,
+  FormSwitchField,
+  FormTextField,
+} from '../form';
 import { SectionHeader, useToast } from '../ui';
 import AnswerField from './AnswerField';
 import {
@@ -125,7 +131,11 @@ export default function GuestForm({ eventId, guest, ticketTypes, formFields: fie
       />
       <FormSwitchField control={control} name="isVip" label={t('guests.status.vip')} />
       {!guest && hasEmail && (
-        <FormSwitchField control={control} name="sendTicket" label={t(isInvitee ? 'guests.form.send_invitation' : 'guests.form.send_ticket')} />
+        <FormSwitchField
+          control={control}
+          name="sendTicket"
+          label={t(isInvitee ? 'guests.form.send_invitation' : 'guests.form.send_ticket')}
+        />
       )}
       {questions.length > 0 && <SectionHeader title={t('guests.form.questions')} />}
       {questions.map((field) => (

@@ -9,7 +9,7 @@ import type { CachedGuest } from '../../offline/checkin/types';
 import { FormSegmentedField, FormSheet, FormTextField, optionalText } from '../form';
 import { AppText, useToast } from '../ui';
 import { MAX_NAME_LENGTH } from './guestFormValues';
-import { RSVP_STATUSES } from './rsvp';
+import { RSVP_STATUSES, type RsvpStatus } from './rsvp';
 
 const rsvpSchema = z.object({
   status: z.enum(RSVP_STATUSES),
@@ -24,10 +24,11 @@ export default function RsvpSheet({ invitee, companions, onClose }: Props) {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const recordRsvp = useRecordRsvp(invitee.id);
+  const initialStatus: RsvpStatus = invitee.rsvpStatus === 'declined' ? 'declined' : 'accepted';
   const form = useForm({
     resolver: zodResolver(rsvpSchema),
     defaultValues: {
-      status: invitee.rsvpStatus === 'declined' ? 'declined' : 'accepted',
+      status: initialStatus,
       names: Array.from(
         { length: invitee.companionAllowance },
         (_, index) => companions[index]?.name ?? '',

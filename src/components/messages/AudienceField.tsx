@@ -6,7 +6,12 @@ import { useTicketTypes } from '../../api/registration';
 import { Field, FilterChips, SelectField } from '../ui';
 
 const AUDIENCES: Audience[] = ['all', 'not_checked_in', 'ticket_type', 'checked_in'];
-const INVITATION_AUDIENCES: Audience[] = ['rsvp_pending', 'rsvp_accepted', 'rsvp_declined', ...AUDIENCES];
+const INVITATION_AUDIENCES: Audience[] = [
+  'rsvp_pending',
+  'rsvp_accepted',
+  'rsvp_declined',
+  ...AUDIENCES,
+];
 
 export type AudienceChoice = { audience: Audience; ticketTypeId?: string };
 

@@ -10,6 +10,7 @@ export function suggestTemplate(
   audience: Audience,
 ): MessageTemplate | undefined {
   const invitations = templates.filter(({ name }) => INVITATION_NAME_PATTERN.test(name));
-  const candidates = audience === 'rsvp_pending' && invitations.length > 0 ? invitations : templates;
+  const candidates =
+    audience === 'rsvp_pending' && invitations.length > 0 ? invitations : templates;
   return candidates.find((template) => template.language === language) ?? candidates[0];
 }

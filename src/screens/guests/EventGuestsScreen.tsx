@@ -54,7 +54,9 @@ export default function EventGuestsScreen() {
   const isComplete = cache.status === 'ready';
   const hasGuests = cache.counts.all > 0;
   const showsRsvpSummary = isInvitationOnly && hasGuests && filter === 'all' && !search;
-  const emptyMessage = t(isInvitationOnly ? 'guests.rsvp.empty_message' : 'guests.list.empty_message');
+  const emptyMessage = t(
+    isInvitationOnly ? 'guests.rsvp.empty_message' : 'guests.list.empty_message',
+  );
   const takesGuests = event.status !== 'cancelled';
   const offlineReason = isOnline ? undefined : t('guests.needs_connection');
   const openImport = () => navigation.navigate('GuestImport', { eventId });

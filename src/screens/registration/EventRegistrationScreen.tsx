@@ -25,7 +25,18 @@ export default function EventRegistrationScreen() {
                 onRefresh={() =>
                   Promise.all([ticketTypesQuery.refetch(), formFieldsQuery.refetch()])
                 }
-                header={<>{event.isInvitationOnly && <Banner tone="info" icon="email-outline" message={t('registration.invitation_only')} />}<TicketTypeSection event={event} ticketTypes={ticketTypes.items} /></>}
+                header={
+                  <>
+                    {event.isInvitationOnly && (
+                      <Banner
+                        tone="info"
+                        icon="email-outline"
+                        message={t('registration.invitation_only')}
+                      />
+                    )}
+                    <TicketTypeSection event={event} ticketTypes={ticketTypes.items} />
+                  </>
+                }
               />
             </Screen>
           )}

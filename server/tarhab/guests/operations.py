@@ -21,6 +21,8 @@ from tarhab.guests.seats import (
     reserve_seats,
     transfer_seat,
 )
+from tarhab.invoices.models import UNPAID_STATUSES
+from tarhab.tickets.payment_due import find_ticket_invoice, is_payment_due
 
 
 def get_guest(guest_id: UUID) -> Guest:
@@ -108,8 +110,11 @@ def reinstate_guest(event: Event, guest: Guest) -> None:
     """Seat `guest` of the locked `event` again. One who had declined has now accepted."""
     if guest.status == GuestStatus.REGISTERED:
         return
-    reserve_seats(event, get_ticket_type(event, guest.ticket_type_id))
+    ticket_type = get_ticket_type(event, guest.ticket_type_id)
+    reserve_seats(event, ticket_type)
     guest.status = GuestStatus.REGISTERED
+    # A price can change while no registered guest holds the ticket type.
+    guest.payment_due = is_payment_due(ticket_type, find_ticket_invoice(guest))
     if guest.rsvp_status == RsvpStatus.DECLINED:
         guest.rsvp_status = RsvpStatus.ACCEPTED
     guest.revision = advance_guest_revision(event)
@@ -144,6 +149,10 @@ def _change_ticket_type(event: Event, guest: Guest, ticket_type_id: UUID) -> Non
         if source.price > 0 and not guest.payment_due:
             message = _("This ticket is paid, so it can only change to one of the same price.")
             raise RuleError("ticket_paid", message, field="ticketTypeId")
+        invoice = find_ticket_invoice(guest)
+        if invoice and invoice.status in UNPAID_STATUSES:
+            message = _("This ticket has an unpaid invoice. Credit it before changing the price.")
+            raise RuleError("ticket_invoiced", message, field="ticketTypeId")
         guest.payment_due = target.price > 0
     if guest.status == GuestStatus.REGISTERED:
         transfer_seat(source, target)

@@ -12,6 +12,18 @@ from tarhab.registration.models import TicketType
 from tarhab.tickets.models import TicketInvoice
 
 
+def find_ticket_invoice(guest: Guest) -> Invoice | None:
+    return db.session.scalar(
+        select(Invoice)
+        .join(TicketInvoice, TicketInvoice.invoice_id == Invoice.id)
+        .where(TicketInvoice.guest_id == guest.id)
+    )
+
+
+def is_payment_due(ticket_type: TicketType, invoice: Invoice | None) -> bool:
+    return ticket_type.price > 0 and (invoice is None or invoice.status != InvoiceStatus.PAID)
+
+
 def update_payment_due(invoice: Invoice) -> None:
     """Call after the status of `invoice` changes. Does nothing unless it is a ticket's invoice."""
     link = db.session.scalar(select(TicketInvoice).filter_by(invoice_id=invoice.id))
@@ -19,8 +31,7 @@ def update_payment_due(invoice: Invoice) -> None:
         return
     event = lock_record(Event, invoice.event_id)
     guest = lock_record(Guest, link.guest_id)
-    is_priced = db.session.get_one(TicketType, guest.ticket_type_id).price > 0
-    payment_due = is_priced and invoice.status != InvoiceStatus.PAID
+    payment_due = is_payment_due(db.session.get_one(TicketType, guest.ticket_type_id), invoice)
     if guest.payment_due != payment_due:
         guest.payment_due = payment_due
         guest.revision = advance_guest_revision(event)

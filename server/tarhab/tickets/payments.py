@@ -5,7 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from tarhab.contacts.models import Contact
 from tarhab.core.database import db
@@ -21,6 +21,7 @@ from tarhab.invoices.payments import record_payment
 from tarhab.registration.models import TicketType
 from tarhab.registration.ticket_types import calculate_ticket_price
 from tarhab.tickets.models import TicketInvoice
+from tarhab.tickets.payment_due import find_ticket_invoice
 from tarhab.workspaces.models import get_active_workspace
 
 
@@ -36,7 +37,7 @@ class TicketPayment:
 def get_ticket_payment(guest_id: UUID) -> TicketPayment:
     guest = get_guest(guest_id)
     price = calculate_ticket_price(get_record(TicketType, guest.ticket_type_id)).total
-    invoice = _find_invoice(guest)
+    invoice = find_ticket_invoice(guest)
     amount_due = invoice.balance if invoice and invoice.status != InvoiceStatus.VOID else price
     is_due = guest.payment_due and guest.status == GuestStatus.REGISTERED
     return TicketPayment(price, amount_due if is_due else Decimal(0), invoice)
@@ -51,19 +52,11 @@ def record_ticket_payment(guest_id: UUID, values: Values) -> TicketPayment:
         raise RuleError("guest_cancelled", _("This ticket was cancelled."))
     if not guest.payment_due:
         raise RuleError("nothing_due", _("Nothing is due on this ticket."))
-    invoice = _find_invoice(guest)
+    invoice = find_ticket_invoice(guest)
     if invoice is None or invoice.status == InvoiceStatus.VOID:
         invoice = _issue_ticket_invoice(event, guest, buyer)
     record_payment(invoice.id, {**values, "amount": invoice.balance})
     return get_ticket_payment(guest.id)
-
-
-def _find_invoice(guest: Guest) -> Invoice | None:
-    return db.session.scalar(
-        select(Invoice)
-        .join(TicketInvoice, TicketInvoice.invoice_id == Invoice.id)
-        .where(TicketInvoice.guest_id == guest.id)
-    )
 
 
 def _issue_ticket_invoice(event: Event, guest: Guest, buyer: Contact | str) -> Invoice:

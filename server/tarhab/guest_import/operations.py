@@ -115,7 +115,7 @@ def _build_missing_name_error() -> UnreadableFileError:
 
 
 def _mark_duplicates(event: Event, rows: list[ImportRow]) -> None:
-    existing_keys = load_identity_keys(event)
+    existing_keys = load_identity_keys(event, [row.guest for row in rows])
     existing_problem = _("Already on the guest list.")
     repeated_problem = _("Same guest as row %(row)d.")
     first_lines: dict[IdentityKey, int] = {}

@@ -50,12 +50,12 @@ def add_contacts_as_guests(event_id: UUID, values: Values) -> dict[str, int]:
         raise NotFoundError()
 
     linked_ids = set(list_guest_contact_ids(event))
-    existing_keys = load_identity_keys(event)
-    candidates = (
+    candidates = [
         _convert_contact(contact, ticket_type.id)
         for contact in contacts
         if contact.id not in linked_ids
-    )
+    ]
+    existing_keys = load_identity_keys(event, candidates)
     guests = [guest for guest in candidates if existing_keys.isdisjoint(build_identity_keys(guest))]
     require_seats_for_all(event, Counter({ticket_type.id: len(guests)}))
     add_guests(event, guests)

@@ -45,6 +45,19 @@ class Guest(WorkspaceScoped, Base):
         Index(None, "contact_id", postgresql_where=column("contact_id").is_not(None)),
         Index(None, "host_guest_id", postgresql_where=column("host_guest_id").is_not(None)),
         Index("ix_guests_over_capacity", "event_id", postgresql_where=column("is_over_capacity")),
+        Index(None, "ticket_type_id"),
+        Index(
+            "ix_guests_cancelled",
+            "event_id",
+            postgresql_where=column("status") == GuestStatus.CANCELLED.value,
+        ),
+        Index(
+            "ix_guests_unreachable",
+            "event_id",
+            postgresql_where=column("opted_out_at").is_not(None)
+            | column("email").is_(None)
+            | column("phone").is_(None),
+        ),
         build_search_index(__tablename__),
     )
 

@@ -28,6 +28,8 @@ _IS_ADDRESSED_DIRECTLY = or_(
     Guest.host_guest_id.is_(None), Guest.email.is_not(None), Guest.phone.is_not(None)
 )
 
+SkipRule = tuple[ColumnElement[bool], str]
+
 
 @dataclass(frozen=True)
 class Selection:
@@ -37,8 +39,13 @@ class Selection:
     template: MessageTemplate
     ticket_type: TicketType | None
     guest_filter: ColumnElement[bool]
-    # NULL for a guest who gets the message.
-    skip_reason: ColumnElement[str | None]
+    # Each condition that skips a guest, with its reason. The first one that holds applies.
+    skip_rules: list[SkipRule]
+
+    @property
+    def skip_reason(self) -> ColumnElement[str | None]:
+        """NULL for a guest who gets the message."""
+        return case(*self.skip_rules)
 
 
 @dataclass(frozen=True)
@@ -79,7 +86,7 @@ def load_selection(event_id: UUID, values: Values) -> Selection:
     elif values["audience"] == Audience.TICKET_TYPE:
         ticket_type = _get_ticket_type(event, values.get("ticket_type_id"))
         conditions.append(Guest.ticket_type_id == ticket_type.id)
-    return Selection(event, template, ticket_type, and_(*conditions), _build_skip_reason(template))
+    return Selection(event, template, ticket_type, and_(*conditions), _build_skip_rules(template))
 
 
 def preview_message(event_id: UUID, query: Values) -> Preview:
@@ -107,7 +114,9 @@ def preview_message(event_id: UUID, query: Values) -> Preview:
 
 def list_skipped_guests(event_id: UUID, query: Values) -> Page[SkippedGuest]:
     selection = load_selection(event_id, query)
-    statement = select(Guest.id).where(selection.guest_filter, selection.skip_reason.is_not(None))
+    # Unlike a test of `skip_reason`, this form can use `ix_guests_unreachable`.
+    is_skipped = or_(*(condition for condition, _reason in selection.skip_rules))
+    statement = select(Guest.id).where(selection.guest_filter, is_skipped)
     page = fetch_page(statement, [Guest.search_text, Guest.id], query)
     rows = db.session.execute(
         select(Guest.id, Guest.name, selection.skip_reason)
@@ -126,8 +135,8 @@ def _get_ticket_type(event: Event, ticket_type_id: UUID | None) -> TicketType:
     return ticket_type
 
 
-def _build_skip_reason(template: MessageTemplate) -> ColumnElement[str | None]:
-    rules: list[tuple[ColumnElement[bool], str]] = [(Guest.opted_out_at.is_not(None), "opted_out")]
+def _build_skip_rules(template: MessageTemplate) -> list[SkipRule]:
+    rules: list[SkipRule] = [(Guest.opted_out_at.is_not(None), "opted_out")]
     if template.channel == Channel.EMAIL:
         rules.append((Guest.email.is_(None), "no_email"))
     else:
@@ -138,4 +147,4 @@ def _build_skip_reason(template: MessageTemplate) -> ColumnElement[str | None]:
             earlier.guest_id == Guest.id, earlier.error == "marketing_stopped"
         )
         rules.append((has_stopped_marketing.exists(), "marketing_stopped"))
-    return case(*rules)
+    return rules

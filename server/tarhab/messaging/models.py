@@ -89,7 +89,7 @@ class MessageSend(Delivery):
         build_reference("message_id", "messages", "CASCADE"),
         build_reference("guest_id", "guests", "CASCADE"),
         UniqueConstraint("guest_id", "message_id"),
-        Index(None, "message_id", "status"),
+        Index(None, "message_id", "status", "workspace_id"),
         build_due_index(__tablename__),
     )
 

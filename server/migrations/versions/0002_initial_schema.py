@@ -1017,6 +1017,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "id", name=op.f("uq_guests_workspace_id_id")),
     )
     op.create_index(
+        "ix_guests_cancelled",
+        "guests",
+        ["event_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'cancelled'"),
+    )
+    op.create_index(
         op.f("ix_guests_contact_id"),
         "guests",
         ["contact_id"],
@@ -1063,6 +1070,14 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_guests_ticket_type_id"), "guests", ["ticket_type_id"], unique=False)
+    op.create_index(
+        "ix_guests_unreachable",
+        "guests",
+        ["event_id"],
+        unique=False,
+        postgresql_where=sa.text("opted_out_at IS NOT NULL OR email IS NULL OR phone IS NULL"),
     )
     op.create_table(
         "invoices",
@@ -1344,9 +1359,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("due_at IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_message_sends_message_id_status"),
+        op.f("ix_message_sends_message_id_status_workspace_id"),
         "message_sends",
-        ["message_id", "status"],
+        ["message_id", "status", "workspace_id"],
         unique=False,
     )
     op.create_table(

@@ -20,7 +20,7 @@ _insert = insert(Scanner)
 _UPSERT_SCANNERS = _insert.on_conflict_do_update(
     index_elements=[Scanner.event_id, Scanner.device_id],
     set_={name: _insert.excluded[name] for name in ("device_name", "member_id", "last_synced_at")},
-).execution_options(render_nulls=True)
+).execution_options(dml_strategy="raw")
 
 
 def report_scanner(event_id: UUID, device: Values, member: Member) -> None:

@@ -59,11 +59,12 @@ class UploadResult:
 _SELECT_TICKETS = select(*(getattr(Guest, name) for name in _Ticket._fields)).where(
     Guest.qr_token.in_(bindparam("qr_tokens")), Guest.erased_at.is_(None)
 )
+# The raw strategy skips the per-row work of an ORM insert. Column defaults still apply.
 _INSERT_SCANS = (
     insert(CheckInScan)
     .on_conflict_do_nothing()
     .returning(CheckInScan.id)
-    .execution_options(render_nulls=True)
+    .execution_options(dml_strategy="raw")
 )
 _SELECT_SCANS = SELECT_STORED_SCANS.where(
     or_(CheckInScan.id.in_(bindparam("scan_ids")), CheckInScan.guest_id.in_(bindparam("guest_ids")))

@@ -4,6 +4,7 @@ from typing import Any
 
 from marshmallow import Schema, fields, missing
 
+from tarhab.core.database import Base
 from tarhab.core.fields import Count, Text
 
 _DEFAULT_PAGE_SIZE = 50
@@ -41,6 +42,12 @@ class OutputSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
         field_obj.required = True
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        # The general lookup costs three more calls for each value of each row.
+        if isinstance(obj, Base) and "." not in attr:
+            return getattr(obj, attr, default)
+        return super().get_attribute(obj, attr, default)
 
 
 class PageQuerySchema(InputSchema):

@@ -13,10 +13,8 @@ from tarhab.messaging.variables import (
     list_placeholders,
     split_text,
 )
-from tarhab.tickets.ticket import render_qr_png
+from tarhab.tickets.ticket import QR_CONTENT_ID, render_qr_png
 from tarhab.workspaces.models import get_active_workspace
-
-_QR_CONTENT_ID = "ticket-qr@tarhab"
 
 
 def compose_email(
@@ -36,11 +34,11 @@ def compose_email(
             fill_text(content.subject or content.name, values),
             parts=split_text(content.body, values),
             workspace_name=get_active_workspace().name,
-            qr_content_id=_QR_CONTENT_ID if has_qr_code else None,
+            qr_content_id=QR_CONTENT_ID if has_qr_code else None,
             opt_out_url=opt_out_url,
         )
     return replace(
         email,
-        inline_images={_QR_CONTENT_ID: render_qr_png(guest)} if has_qr_code else {},
+        inline_images={QR_CONTENT_ID: render_qr_png(guest)} if has_qr_code else {},
         unsubscribe_url=opt_out_url,
     )

@@ -12,9 +12,9 @@ from flask_babel import ngettext
 from tarhab.config import get_settings
 from tarhab.core.errors import ApiError
 from tarhab.events.models import Event
+from tarhab.guests.models import MAX_NAME_LENGTH
 from tarhab.media.schemas import build_media_url
 from tarhab.microsites.operations import build_microsite_url
-from tarhab.microsites.schemas import MAX_NAME_LENGTH
 from tarhab.microsites.site import Site
 from tarhab.pages.formatting import format_instant, format_price, format_schedule
 from tarhab.pages.rendering import render_page

@@ -4,12 +4,12 @@ from marshmallow import ValidationError, fields
 from tarhab.core.fields import Choice, Email, Phone, Text
 from tarhab.core.i18n import Language
 from tarhab.core.schemas import InputSchema, OutputSchema, PatchSchema
+from tarhab.guests.models import MAX_NAME_LENGTH
 from tarhab.media.schemas import MediaUrl
 from tarhab.microsites.models import SLUG_PATTERN
 from tarhab.microsites.operations import build_microsite_url
 from tarhab.registration.schemas import LocalizedTextSchema
 
-MAX_NAME_LENGTH = 120
 _MAX_DESCRIPTION_LENGTH = 5000
 
 

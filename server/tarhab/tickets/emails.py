@@ -19,12 +19,11 @@ from tarhab.mail.jobs import queue_email, register_composer
 from tarhab.mail.models import DeliveryStatus, OutgoingEmail
 from tarhab.mail.rendering import render_email
 from tarhab.tickets.calendar_file import CALENDAR_FILENAME, CALENDAR_METHOD, build_calendar_file
-from tarhab.tickets.ticket import load_ticket, render_qr_png
+from tarhab.tickets.ticket import QR_CONTENT_ID, load_ticket, render_qr_png
 
 TICKET_EMAIL_KIND = "ticket"
 _RESEND_KIND = "ticket_resend"
 _MAX_RESENDS_PER_HOUR = 3
-_QR_CONTENT_ID = "ticket-qr@tarhab"
 
 
 def queue_ticket_email(guest: Guest) -> None:
@@ -71,7 +70,7 @@ def compose_ticket_email(guest_id: UUID) -> Email | None:
             return render_email("tickets/invitation_email", guest.email, subject, ticket=ticket)
         subject = _("Your ticket for %(event)s", event=ticket.event.name)
         email = render_email(
-            "tickets/email", guest.email, subject, ticket=ticket, qr_content_id=_QR_CONTENT_ID
+            "tickets/email", guest.email, subject, ticket=ticket, qr_content_id=QR_CONTENT_ID
         )
         calendar_file = Attachment(
             CALENDAR_FILENAME,
@@ -80,5 +79,5 @@ def compose_ticket_email(guest_id: UUID) -> Email | None:
             {"charset": "utf-8", "method": CALENDAR_METHOD},
         )
     return replace(
-        email, inline_images={_QR_CONTENT_ID: render_qr_png(guest)}, attachments=[calendar_file]
+        email, inline_images={QR_CONTENT_ID: render_qr_png(guest)}, attachments=[calendar_file]
     )

@@ -20,6 +20,8 @@ from tarhab.registration.ticket_types import calculate_ticket_price
 from tarhab.tickets.links import build_ticket_url
 from tarhab.workspaces.models import Workspace, get_active_workspace
 
+# Names the inline QR image of an email.
+QR_CONTENT_ID = "ticket-qr@tarhab"
 _QR_MODULE_PIXELS = 16
 _FINAL_EVENT_STATUSES = (EventStatus.CLOSED, EventStatus.CANCELLED)
 

@@ -85,6 +85,18 @@ def invitation_components(owner, event_id, account, whatsapp):
     return {item["type"]: item for item in whatsapp.messages[0]["template"]["components"]}
 
 
+def test_an_invitation_links_to_the_rsvp_form(owner, anonymous, event_id, account, whatsapp):
+    create_phone_guests(owner, event_id, 1)
+    owner.patch(f"/events/{event_id}", {"isInvitationOnly": True})
+    template_id = find_whatsapp_template(owner, "wedding_invitation")["id"]
+
+    send_message(owner, event_id, template_id, audience="rsvp_pending")
+    run_worker(owner)
+
+    [body] = whatsapp.messages[0]["template"]["components"]
+    assert "Accept invitation" in anonymous.send("GET", body["parameters"][-1]["text"]).text
+
+
 def test_a_ticket_button_gets_only_the_token(anonymous, invitation_components):
     [parameter] = invitation_components["button"]["parameters"]
 

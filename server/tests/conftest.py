@@ -13,6 +13,7 @@ from dev.stubs.server import run_stubs
 from tarhab.app import create_app
 from tarhab.core.database import db
 from tarhab.core.rate_limits import limiter
+from tests.events.factories import create_event
 from tests.support.api import Api, add_member, create_owner
 from tests.support.ports import find_free_port
 
@@ -95,3 +96,8 @@ def staff(owner):
 def other_owner(app):
     """The owner of a second workspace."""
     return create_owner(app, name="Other Co")
+
+
+@pytest.fixture
+def event_id(owner):
+    return create_event(owner)["id"]

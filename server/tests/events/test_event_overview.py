@@ -1,18 +1,11 @@
 from datetime import timedelta
 
-import pytest
-
 from tarhab.core.clock import get_now
 from tests.events.factories import create_event
 from tests.invoices.factories import create_credit_note, create_invoice, create_payment
 from tests.quotations.factories import create_accepted_quotation
 from tests.support.statements import record_statements
 from tests.tasks.factories import create_submitted_task, create_task, move_task
-
-
-@pytest.fixture
-def event_id(owner):
-    return create_event(owner)["id"]
 
 
 def get_overview(api, event_id):

@@ -1,13 +1,7 @@
 import pytest
 
 from dev.stubs import whatsapp_stub
-from tests.events.factories import create_event
 from tests.messaging.factories import connect_whatsapp, find_whatsapp_template
-
-
-@pytest.fixture
-def event_id(owner):
-    return create_event(owner)["id"]
 
 
 @pytest.fixture(autouse=True)

@@ -2,7 +2,6 @@ import os
 import signal
 import subprocess
 import sys
-import time
 from contextlib import contextmanager
 from urllib.parse import urlsplit
 from uuid import UUID
@@ -20,6 +19,7 @@ from tarhab.mail.models import DeliveryStatus
 from tarhab.messaging.models import MessageSend
 from tests.events.factories import create_event
 from tests.messaging.factories import get_counts, list_sends, send_message
+from tests.support.processes import wait_until
 
 PHONES = [f"+96655000{index:04}" for index in range(1000)]
 IN_FLIGHT_PHONE = PHONES[500]
@@ -48,13 +48,6 @@ def run_worker_process(settings):
         process.wait()
 
 
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"The condition was false for {TIMEOUT_SECONDS} s."
-        time.sleep(0.2)
-
-
 def create_event_with_guests(owner):
     event_id = create_event(owner, capacity=len(PHONES))["id"]
     with owner.open_session():
@@ -76,12 +69,15 @@ def test_a_killed_worker_resumes_with_none_lost_and_none_sent_twice(
     whatsapp.scenarios[IN_FLIGHT_PHONE] = Scenario(stall_seconds=60)
     message = send_message(owner, create_event_with_guests(owner), template_id)
     with run_worker_process(settings):
-        wait_until(lambda: any(sent["to"] == IN_FLIGHT_PHONE for sent in whatsapp.messages))
+        wait_until(
+            lambda: any(sent["to"] == IN_FLIGHT_PHONE for sent in whatsapp.messages),
+            TIMEOUT_SECONDS,
+        )
     assert len(whatsapp.messages) < len(PHONES)
 
     expire_leases(owner)
     with run_worker_process(settings):
-        wait_until(lambda: "queued" not in get_counts(owner, message))
+        wait_until(lambda: "queued" not in get_counts(owner, message), TIMEOUT_SECONDS)
 
     assert sorted(sent["to"] for sent in whatsapp.messages) == PHONES
     assert get_counts(owner, message) == {"total": 1000, "sent": 999, "unknown": 1}

@@ -10,11 +10,6 @@ from tests.microsites.factories import build_microsite, save_microsite
 from tests.support.concurrency import run_concurrently
 
 
-@pytest.fixture
-def event_id(owner):
-    return create_event(owner)["id"]
-
-
 def send_microsite(api, event_id, **overrides):
     return api.send("PUT", f"/events/{event_id}/microsite", build_microsite(**overrides))
 

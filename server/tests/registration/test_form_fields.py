@@ -1,14 +1,8 @@
 import pytest
 
-from tests.events.factories import create_event
 from tests.guests.factories import create_guest
 from tests.microsites.factories import save_microsite, submit_registration
 from tests.registration.factories import build_form_field, create_form_field
-
-
-@pytest.fixture
-def event_id(owner):
-    return create_event(owner)["id"]
 
 
 def list_field_ids(owner, event_id, key="items"):

@@ -1,13 +1,7 @@
 import pytest
 
-from tests.events.factories import create_event
 from tests.support.concurrency import run_concurrently
 from tests.tasks.factories import create_submitted_task, move_task
-
-
-@pytest.fixture
-def event_id(owner):
-    return create_event(owner)["id"]
 
 
 @pytest.fixture

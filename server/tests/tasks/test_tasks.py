@@ -11,11 +11,6 @@ from tests.support.statements import record_statements
 from tests.tasks.factories import create_task, move_task
 
 
-@pytest.fixture
-def event_id(owner):
-    return create_event(owner)["id"]
-
-
 def build_due_time(day_count):
     return (get_now() + timedelta(days=day_count)).isoformat()
 

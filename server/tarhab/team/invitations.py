@@ -6,6 +6,7 @@ from flask_babel import gettext as _
 from sqlalchemy import Select, delete, exists, func, select
 
 from tarhab.accounts.models import User
+from tarhab.accounts.sessions import list_memberships
 from tarhab.adapters.smtp import Email
 from tarhab.core.clock import get_now
 from tarhab.core.database import db
@@ -65,8 +66,13 @@ def list_received_invitations(user: User) -> list[Values]:
 
 
 def accept_invitation(user: User, invitation_id: UUID) -> Workspace:
+    """Safe to repeat, because its response holds a token and so is never stored."""
+    lock_record(User, user.id)
+    for member, workspace in list_memberships(user):
+        if member.invitation_id == invitation_id:
+            return workspace
     invitation = _take_received(user, invitation_id)
-    add_member(user, invitation.role)
+    add_member(user, invitation.role).invitation_id = invitation_id
     return get_active_workspace()
 
 

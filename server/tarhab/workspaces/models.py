@@ -81,6 +81,8 @@ class Member(WorkspaceScoped, Base):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     # Lets account deletion find and anonymize the memberships that ended earlier.
     former_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # The accepted invitation, whose row is gone, so that a repeated acceptance succeeds.
+    invitation_id: Mapped[UUID | None]
     role: Mapped[Role]
     display_name: Mapped[str]
     push_token: Mapped[str | None]

@@ -87,6 +87,7 @@ class WorkspaceWithTokenSchema(OutputSchema):
 class MemberSchema(OutputSchema):
     id = fields.UUID()
     workspace_id = fields.UUID()
+    user_id = fields.UUID()
     role = Choice(Role)
     display_name = fields.String()
 

@@ -20,7 +20,7 @@ function getSwitcherButton(page: Page, workspaceName: string) {
 
 const SECOND_WORKSPACE = { name: 'Layali Najd', country: 'SA', currency: 'SAR', locale: 'en' };
 
-test('creating the workspace "Test Co" on a fresh install lands on Events', async ({
+test('creating the workspace "Test Co" on a fresh install shows "Create your first event"', async ({
   openPhone,
 }) => {
   const { page } = await openPhone();
@@ -36,6 +36,7 @@ test('creating the workspace "Test Co" on a fresh install lands on Events', asyn
 
   await expect(page.getByRole('tab', { name: 'Events', selected: true })).toBeVisible();
   await expect(getSwitcherButton(page, 'Test Co')).toBeVisible();
+  await expect(page.getByText('Create your first event')).toBeVisible();
 });
 
 test('the right code signs in after a wrong one', async ({ owner, openPhone }) => {

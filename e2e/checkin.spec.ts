@@ -270,3 +270,18 @@ test('a badge prints from the result in airplane mode', async ({ owner, openPhon
 
   expect((await phone.waitForPrintJob()).html).toContain('Amal Haddad');
 });
+
+test('the command center polls for a change that no scan announces', async ({
+  owner,
+  openPhone,
+}) => {
+  const { event } = await createEventWithGuests(owner, ['Amal']);
+  const { page } = await openPhone(owner);
+  await openCommandCenter(page, event.name);
+  const openTasks = page.getByText('Open tasks').filter({ visible: true }).last().locator('..');
+  await expect(openTasks).toHaveText('Open tasks0');
+
+  await owner.post(`/events/${event.id}/tasks`, { title: 'Refill the water station' });
+
+  await expect(openTasks).toHaveText('Open tasks1', { timeout: 30_000 });
+});

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createUser, expect, test, type Schemas } from './support';
+import { expect, test, type Schemas } from './support';
 import { createEvent } from './support/events';
 import { createMember } from './support/members';
 
@@ -19,19 +19,6 @@ async function chooseMenuAction(page: Page, label: string): Promise<void> {
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('dialog').getByRole('button', { name: label }).click();
 }
-
-test('creating the workspace "Test Co" shows "Create your first event"', async ({ openPhone }) => {
-  const { page } = await openPhone(await createUser());
-
-  await page.getByLabel('Workspace name').fill('Test Co');
-  await page.getByRole('button', { name: /^Country/ }).click();
-  await page.getByRole('searchbox').fill('Saudi');
-  await page.getByRole('radio', { name: 'Saudi Arabia' }).click();
-  await page.getByRole('button', { name: 'Create workspace' }).click();
-
-  await expect(page.getByRole('tab', { name: 'Events', selected: true })).toBeVisible();
-  await expect(page.getByText('Create your first event')).toBeVisible();
-});
 
 test('switching to Arabic mirrors the Events list and shows Arabic labels', async ({
   owner,

@@ -16,8 +16,8 @@ from tarhab.guests.company import is_company_field
 from tarhab.guests.invitations import record_rsvp
 from tarhab.guests.models import Guest, RsvpStatus
 from tarhab.guests.operations import cancel_guest
-from tarhab.guests.seats import list_ticket_types
 from tarhab.registration.models import FormField, FormFieldKind
+from tarhab.registration.ticket_types import list_ticket_types
 
 # Event: guest count, and the share of names in Arabic script.
 _GUEST_LISTS = {
@@ -92,7 +92,7 @@ def _build_guests(random: Random, event: Event, count: int, arabic_share: float)
     is_family_event = arabic_share == 1
     seats = [
         ticket_type.id
-        for ticket_type in list_ticket_types(event)
+        for ticket_type in list_ticket_types(event.id)
         for _seat in range(ticket_type.quantity - ticket_type.sold)
     ]
     fields = list(db.session.scalars(select(FormField).where(FormField.event_id == event.id)))

@@ -19,7 +19,7 @@ from tarhab.core.records import Values
 from tarhab.events.models import Event
 from tarhab.guests.models import MAX_NOTE_LENGTH, Guest, GuestStatus
 from tarhab.guests.operations import add_guest
-from tarhab.guests.seats import list_ticket_types
+from tarhab.registration.ticket_types import list_ticket_types
 
 _MAX_LISTED_WALK_INS = 50
 _CONTACT_FIELDS = {"phone": Phone(allow_none=True), "email": Email(allow_none=True)}
@@ -31,7 +31,7 @@ def register_walk_ins(event: Event, scans: list[Values]) -> None:
     if not new_scans:
         return
     existing_ids = set(db.session.scalars(select(Guest.id).where(Guest.id.in_(new_scans))))
-    ticket_type_ids = {ticket_type.id for ticket_type in list_ticket_types(event)}
+    ticket_type_ids = {ticket_type.id for ticket_type in list_ticket_types(event.id)}
     for guest_id, scan in new_scans.items():
         if guest_id in existing_ids:
             continue

@@ -73,7 +73,7 @@ def _iterate_rows(text: str, delimiter: str) -> Iterator[list[str]]:
     except csv.Error as error:
         message = _(
             "Row %(row)d can’t be read. Check that its quotation marks come in pairs around"
-            " whole cells.",
+            " whole cells, and that no cell is extremely long.",
             row=row_count + 1,
         )
         raise UnreadableFileError("malformed_file", message) from error

@@ -16,10 +16,11 @@ from tarhab.guest_import.rows import ImportRow, RowOutcome, RowReader
 from tarhab.guest_import.tables import Table, read_table
 from tarhab.guests.bulk import NewGuest, add_guests
 from tarhab.guests.duplicates import IdentityKey, build_identity_keys, load_identity_keys
-from tarhab.guests.seats import get_ticket_type, list_ticket_types, require_seats_for_all
+from tarhab.guests.seats import get_ticket_type, require_seats_for_all
 from tarhab.guests.ticket_emails import queue_ticket_emails
 from tarhab.registration.form_fields import list_form_fields
 from tarhab.registration.models import FormField
+from tarhab.registration.ticket_types import list_ticket_types
 from tarhab.workspaces.models import get_active_workspace
 
 
@@ -87,7 +88,7 @@ def _read_file(event: Event, content: bytes, options: Values) -> ImportResult:
         raise UnreadableFileError("no_rows", _("This file has a header but no guests under it."))
 
     reader = RowReader(
-        table, targets, country, list_ticket_types(event), default_ticket_type, form_fields
+        table, targets, country, list_ticket_types(event.id), default_ticket_type, form_fields
     )
     # Lists that were pasted together, or laid out for printing, repeat their header.
     rows = [

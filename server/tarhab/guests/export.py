@@ -15,9 +15,9 @@ from tarhab.events.models import Event
 from tarhab.guests.company import is_company_field
 from tarhab.guests.models import Guest, GuestStatus, RsvpStatus
 from tarhab.guests.queries import build_event_guest_filter
-from tarhab.guests.seats import list_ticket_types
 from tarhab.registration.form_fields import list_form_fields
 from tarhab.registration.localized_text import get_localized_text
+from tarhab.registration.ticket_types import list_ticket_types
 
 _ROWS_PER_FETCH = 1000
 
@@ -27,7 +27,7 @@ def iterate_export_rows(event: Event) -> Iterator[list[CsvCell]]:
     # The company column already holds the answers to a company question.
     all_fields = list_form_fields(event.id, include_removed=True)
     form_fields = [field for field in all_fields if not is_company_field(field)]
-    ticket_names = {ticket_type.id: ticket_type.name for ticket_type in list_ticket_types(event)}
+    ticket_names = {ticket_type.id: ticket_type.name for ticket_type in list_ticket_types(event.id)}
     statuses = {GuestStatus.REGISTERED: _("Registered"), GuestStatus.CANCELLED: _("Cancelled")}
     rsvp_statuses = {
         None: None,

@@ -89,7 +89,9 @@ def cancel_party(event: Event, guest: Guest) -> None:
         return
     party = [guest, *list_companions(guest)]
     if arrived_guest := next((member for member in party if member.checked_in_at), None):
-        message = _("%(name)s has checked in. Undo that first.", name=arrived_guest.name)
+        message = _(
+            "%(name)s has checked in, so the ticket can’t be cancelled.", name=arrived_guest.name
+        )
         raise RuleError("guest_checked_in", message)
     for member in party:
         release_seat(event, get_ticket_type(event, member.ticket_type_id))

@@ -4,29 +4,18 @@ from collections import Counter
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import select
 
 from tarhab.core.database import db
 from tarhab.core.errors import NotFoundError, RuleError
 from tarhab.events.models import Event, EventStatus
 from tarhab.registration.models import TicketType
-
-
-def list_ticket_types(event: Event) -> list[TicketType]:
-    """Return the ticket types of `event`, oldest first, with current `sold` values."""
-    statement = (
-        select(TicketType)
-        .where(TicketType.event_id == event.id)
-        .order_by(TicketType.created_at, TicketType.id)
-        .execution_options(populate_existing=True)
-    )
-    return list(db.session.scalars(statement))
+from tarhab.registration.ticket_types import list_ticket_types
 
 
 def get_ticket_type(event: Event, ticket_type_id: UUID | None) -> TicketType:
     """Load a ticket type of `event`. None selects the oldest one that has a free seat."""
     if ticket_type_id is None:
-        return _choose_default_ticket_type(list_ticket_types(event))
+        return _choose_default_ticket_type(list_ticket_types(event.id))
     # The event's lock guards `sold`, but the session may hold a value from before the lock.
     ticket_type = db.session.get(TicketType, ticket_type_id, populate_existing=True)
     if ticket_type is None or ticket_type.event_id != event.id:
@@ -53,7 +42,7 @@ def require_seats_for_all(event: Event, guest_counts: Counter[UUID]) -> None:
             free=format(free_count, ","),
         )
         raise RuleError("event_full", message)
-    for ticket_type in list_ticket_types(event):
+    for ticket_type in list_ticket_types(event.id):
         free_count = max(0, ticket_type.quantity - ticket_type.sold)
         if guest_counts[ticket_type.id] > free_count:
             message = _(

@@ -17,10 +17,12 @@ from tarhab.workspaces.models import get_active_workspace
 
 
 def list_ticket_types(event_id: UUID) -> list[TicketType]:
+    """Return the event's ticket types, oldest first, with current `sold` values."""
     statement = (
         select(TicketType)
         .where(TicketType.event_id == event_id)
         .order_by(TicketType.created_at, TicketType.id)
+        .execution_options(populate_existing=True)
     )
     return list(db.session.scalars(statement))
 

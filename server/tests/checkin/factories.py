@@ -6,7 +6,7 @@ from tarhab.core.clock import get_now
 from tarhab.core.records import lock_record
 from tarhab.events.models import Event
 from tarhab.guests.bulk import NewGuest, add_guests
-from tarhab.guests.seats import list_ticket_types
+from tarhab.registration.ticket_types import list_ticket_types
 from tests.events.factories import create_event
 
 DOORS_OPEN_AT = get_now().replace(minute=0, second=0, microsecond=0) - timedelta(hours=3)
@@ -71,6 +71,6 @@ def create_guests(api, event_id, count):
     """Add `count` guests in one revision, and return the event's guests."""
     with api.open_session():
         event = lock_record(Event, UUID(event_id))
-        ticket_type_id = list_ticket_types(event)[0].id
+        ticket_type_id = list_ticket_types(event.id)[0].id
         add_guests(event, [NewGuest(f"Guest {index}", ticket_type_id) for index in range(count)])
     return [{**guest, "eventId": event_id} for guest in get_changes(api, event_id)["items"]]

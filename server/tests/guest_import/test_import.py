@@ -4,6 +4,7 @@ import pytest
 
 from tarhab.core.background import run_job
 from tarhab.mail.jobs import send_queued_emails
+from tests.checkin.factories import build_scan, upload_scans
 from tests.events.factories import create_event
 from tests.guest_import.factories import (
     FILES_DIRECTORY,
@@ -11,7 +12,7 @@ from tests.guest_import.factories import (
     preview_import,
     send_import,
 )
-from tests.guests.factories import check_in_guest, create_guest, list_guests
+from tests.guests.factories import create_guest, list_guests
 from tests.registration.factories import create_form_field, create_ticket_type, list_ticket_types
 from tests.support.concurrency import run_concurrently
 from tests.support.statements import record_statements
@@ -195,7 +196,7 @@ def test_an_imported_guest_is_searchable_and_can_check_in(owner, event_id):
 
     [guest] = list_guests(owner, event_id, search="نوره 0550000123")
 
-    assert check_in_guest(owner, guest) == "ok"
+    assert upload_scans(owner, build_scan(guest)) == ["ok"]
 
 
 def test_the_statement_count_does_not_grow_with_the_file(app, owner):

@@ -4,7 +4,8 @@ from sqlalchemy import text
 from tarhab.core.background import run_job
 from tarhab.core.database import db
 from tarhab.mail.jobs import send_queued_emails
-from tests.guests.factories import check_in_guest, create_guest, list_guests
+from tests.checkin.factories import build_scan, check_in_guest, upload_scans
+from tests.guests.factories import create_guest, list_guests
 from tests.registration.factories import create_form_field
 
 
@@ -68,7 +69,7 @@ def test_erasure_voids_the_ticket_and_its_page(owner, anonymous, guest):
     owner.delete(f"/guests/{guest['id']}")
 
     assert anonymous.send("GET", url).status_code == 404
-    assert check_in_guest(owner, guest) == "invalid"
+    assert upload_scans(owner, build_scan(guest)) == ["invalid"]
 
 
 def test_erasure_stops_a_queued_ticket_email(app, owner, guest, mailbox):

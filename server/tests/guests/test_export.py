@@ -3,9 +3,10 @@ from io import StringIO
 
 import pytest
 
+from tests.checkin.factories import check_in_guest
 from tests.events.factories import create_event
 from tests.guest_import.factories import import_guests
-from tests.guests.factories import check_in_guest, create_guest, list_guests
+from tests.guests.factories import create_guest, list_guests
 from tests.registration.factories import create_form_field, create_ticket_type
 
 NAMES = ['Zoë "Zo" Marín, PhD', "سلمان الدوسري", '=HYPERLINK("x")']

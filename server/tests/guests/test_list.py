@@ -1,6 +1,7 @@
 import pytest
 
-from tests.guests.factories import check_in_guest, create_guest, list_guests
+from tests.checkin.factories import check_in_guest
+from tests.guests.factories import create_guest, list_guests
 from tests.support.statements import record_statements
 
 

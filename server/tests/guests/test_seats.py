@@ -1,7 +1,8 @@
 from functools import partial
 
+from tests.checkin.factories import build_scan, check_in_guest, upload_scans
 from tests.events.factories import create_event
-from tests.guests.factories import check_in_guest, create_guest, list_guests
+from tests.guests.factories import create_guest, list_guests
 from tests.registration.factories import (
     create_ticket_type,
     list_ticket_types,
@@ -67,7 +68,7 @@ def test_a_restored_ticket_scans_again(owner, event_id):
 
     owner.post(f"/guests/{guest['id']}/restore")
 
-    assert check_in_guest(owner, guest) == "ok"
+    assert upload_scans(owner, build_scan(guest)) == ["ok"]
 
 
 def test_a_checked_in_guest_cannot_be_cancelled(owner, event_id):

@@ -3,8 +3,9 @@ from functools import partial
 import pytest
 from lxml import html
 
+from tests.checkin.factories import build_scan, check_in_guest, upload_scans
 from tests.events.factories import set_status
-from tests.guests.factories import check_in_guest, create_guest
+from tests.guests.factories import create_guest
 from tests.invitations.factories import (
     count_seats,
     create_wedding,
@@ -102,7 +103,7 @@ def test_replacing_one_companion_keeps_the_qr_code_of_the_other(app, owner, invi
 
     kept, added = list_companions(owner, invitee)
     assert (kept["qrToken"], added["name"]) == (badr["qrToken"], "Dana")
-    assert check_in_guest(owner, amal) == "cancelled"
+    assert upload_scans(owner, build_scan(amal)) == ["cancelled"]
 
 
 def test_a_companion_can_be_replaced_in_a_full_event(app, owner, event_id, invitee, ticket_path):

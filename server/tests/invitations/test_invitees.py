@@ -4,9 +4,10 @@ from io import StringIO
 import pytest
 
 from tarhab.guests.models import Guest
+from tests.checkin.factories import check_in_guest
 from tests.events.factories import create_event
 from tests.guest_import.factories import import_guests, preview_import
-from tests.guests.factories import check_in_guest, create_guest, list_guests
+from tests.guests.factories import create_guest, list_guests
 from tests.invitations.factories import count_seats, list_companions, record_rsvp
 from tests.microsites.factories import create_published_event, register_guest
 

@@ -14,9 +14,9 @@ from tarhab.core.clock import get_now
 from tarhab.core.records import lock_record
 from tarhab.events.models import Event
 from tarhab.guests.bulk import NewGuest, add_guests
-from tarhab.guests.seats import list_ticket_types
 from tarhab.mail.models import DeliveryStatus
 from tarhab.messaging.models import MessageSend
+from tarhab.registration.ticket_types import list_ticket_types
 from tests.events.factories import create_event
 from tests.messaging.factories import get_counts, list_sends, send_message
 from tests.support.processes import wait_until
@@ -52,7 +52,7 @@ def create_event_with_guests(owner):
     event_id = create_event(owner, capacity=len(PHONES))["id"]
     with owner.open_session():
         event = lock_record(Event, UUID(event_id))
-        [ticket_type] = list_ticket_types(event)
+        [ticket_type] = list_ticket_types(event.id)
         add_guests(event, [NewGuest(phone, ticket_type.id, phone=phone) for phone in PHONES])
     return event_id
 

@@ -1,8 +1,9 @@
 import pytest
 
+from tests.checkin.factories import check_in_guest
 from tests.events.factories import create_event
 from tests.expenses.factories import create_expense
-from tests.guests.factories import check_in_guest, create_guest
+from tests.guests.factories import create_guest
 from tests.invoices.factories import create_credit_note, create_invoice, create_payment
 from tests.tasks.factories import create_task, move_task
 

@@ -198,6 +198,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("former_user_id", sa.Uuid(), nullable=True),
+        sa.Column("invitation_id", sa.Uuid(), nullable=True),
         sa.Column("role", sa.String(length=32), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("push_token", sa.Text(), nullable=True),

@@ -1168,7 +1168,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_invoices_balance",
         "invoices",
-        [sa.literal_column("((total - amount_credited) - amount_paid)")],
+        [sa.literal_column("(total - amount_credited - amount_paid)")],
         unique=False,
     )
     op.create_index(op.f("ix_invoices_client_id"), "invoices", ["client_id"], unique=False)

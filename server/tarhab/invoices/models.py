@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, column
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, literal_column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tarhab.contacts.models import Contact
@@ -79,10 +79,7 @@ class Invoice(Document, EInvoiceState, WorkspaceScoped, Base):
         Index(None, "client_id"),
         Index(None, "original_invoice_id"),
         # Finds the refunds due. A partial index would give the planner no statistics.
-        Index(
-            "ix_invoices_balance",
-            column("total") - column("amount_credited") - column("amount_paid"),
-        ),
+        Index("ix_invoices_balance", literal_column("(total - amount_credited - amount_paid)")),
         build_search_index(__tablename__),
     )
 

@@ -54,7 +54,6 @@ def list_companions(host: Guest, *, include_cancelled: bool = False) -> list[Gue
 
 
 def list_guests(event_id: UUID, query: Values) -> Page[Guest]:
-    get_record(Event, event_id)
     statement = select(Guest).where(build_event_guest_filter(event_id))
     if "status" in query:
         statement = statement.where(_STATUS_CONDITIONS[query["status"]])
@@ -62,4 +61,8 @@ def list_guests(event_id: UUID, query: Values) -> Page[Guest]:
         statement = statement.where(build_rsvp_filter(query["rsvp_status"]))
     if query.get("search"):
         statement = statement.where(build_search_filter(Guest.search_text, query["search"]))
-    return fetch_page(statement, [Guest.search_text, Guest.id], query)
+    page = fetch_page(statement, [Guest.search_text, Guest.id], query)
+    # Only an empty page can belong to a missing or foreign event.
+    if not page.items:
+        get_record(Event, event_id)
+    return page

@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from itsdangerous import BadData, URLSafeTimedSerializer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tarhab.config import get_settings
 from tarhab.core.database import db
@@ -20,6 +20,14 @@ from tarhab.workspaces.models import Workspace
 
 _PREVIEW_LIFETIME = timedelta(hours=1)
 
+_SELECT_PUBLISHED_SITE = (
+    select(Workspace, Event, Microsite)
+    .select_from(Microsite)
+    .join(Event, Event.id == Microsite.event_id)
+    .join(Workspace, Workspace.id == Microsite.workspace_id)
+    .where(Microsite.slug == bindparam("slug"), Microsite.published, Workspace.deleted_at.is_(None))
+)
+
 
 @dataclass(frozen=True)
 class Site:
@@ -33,14 +41,7 @@ class Site:
 def open_published_site(slug: str) -> Site:
     if not SLUG_PATTERN.fullmatch(slug):
         raise NotFoundError()
-    statement = (
-        select(Workspace, Event, Microsite)
-        .select_from(Microsite)
-        .join(Event, Event.id == Microsite.event_id)
-        .join(Workspace, Workspace.id == Microsite.workspace_id)
-        .where(Microsite.slug == slug, Microsite.published, Workspace.deleted_at.is_(None))
-    )
-    row = db.session.execute(across_workspaces(statement)).first()
+    row = db.session.execute(across_workspaces(_SELECT_PUBLISHED_SITE), {"slug": slug}).first()
     if row is None:
         raise NotFoundError()
     workspace, event, microsite = row

@@ -4,7 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from tarhab.core.database import db
 from tarhab.core.errors import InvalidInputError, RuleError
@@ -15,16 +15,17 @@ from tarhab.guests.models import Guest
 from tarhab.registration.models import MAX_TICKET_TYPE_COUNT, TicketType
 from tarhab.workspaces.models import get_active_workspace
 
+_SELECT_TICKET_TYPES = (
+    select(TicketType)
+    .where(TicketType.event_id == bindparam("event_id"))
+    .order_by(TicketType.created_at, TicketType.id)
+    .execution_options(populate_existing=True)
+)
+
 
 def list_ticket_types(event_id: UUID) -> list[TicketType]:
     """Return the event's ticket types, oldest first, with current `sold` values."""
-    statement = (
-        select(TicketType)
-        .where(TicketType.event_id == event_id)
-        .order_by(TicketType.created_at, TicketType.id)
-        .execution_options(populate_existing=True)
-    )
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(_SELECT_TICKET_TYPES, {"event_id": event_id}))
 
 
 def list_public_ticket_types(event_id: UUID) -> list[TicketType]:

@@ -61,14 +61,14 @@ def test_pages_continue_in_name_order_across_namesakes(owner, event_id):
     assert (len({guest["id"] for guest in guests}), second["nextCursor"]) == (4, None)
 
 
-def test_a_page_takes_three_statements(app, owner, event_id):
+def test_a_page_takes_two_statements(app, owner, event_id):
     for _index in range(5):
         create_guest(owner, event_id)
 
     with record_statements(app) as statements:
         list_guests(owner, event_id, search="layla")
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 def test_adding_a_guest_takes_six_statements(app, owner, event_id):

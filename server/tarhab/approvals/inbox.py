@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -65,6 +66,7 @@ def list_pending_items(query: Values, member: Member) -> ApprovalPage:
     return ApprovalPage(items, page.next_cursor, _count_actionable_items(member))
 
 
+@cache
 def select_pending_items() -> Subquery:
     quotations = _select_columns(
         Quotation,

@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cache
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, case, cast, func, or_, select
+from sqlalchemy import BigInteger, ColumnElement, bindparam, case, cast, func, or_, select
 from sqlalchemy.orm import selectinload, with_expression
 
 from tarhab.contacts.models import Contact
@@ -34,18 +35,17 @@ class EventPage(Page[ListedEvent]):
 def list_events(query: Values, member: Member) -> EventPage:
     """The counts follow every filter of `query` except `status`."""
     filters = _build_filters(query)
-    section = _build_section()
     statement = (
         select(Event)
         .options(
             selectinload(Event.client).load_only(Contact.name, Contact.company),
-            with_expression(Event.section, section),
+            with_expression(Event.section, _build_section()),
         )
         .where(*filters)
     )
     if "status" in query:
         statement = statement.where(Event.status == query["status"])
-    page = fetch_page(statement, _build_sort_keys(section), query)
+    page = fetch_page(statement, _build_sort_keys(), query)
     return EventPage(_add_profits(page.items, member), page.next_cursor, _count_statuses(filters))
 
 
@@ -71,8 +71,11 @@ def _build_filters(query: Values) -> list[ColumnElement[bool]]:
     return filters
 
 
+@cache
 def _build_section() -> ColumnElement[str]:
-    is_over = or_(Event.status == EventStatus.CLOSED, Event.end_at <= get_now())
+    is_over = or_(
+        Event.status == EventStatus.CLOSED, Event.end_at <= bindparam("now", callable_=get_now)
+    )
     return case(
         (Event.status == EventStatus.LIVE, EventSection.LIVE.value),
         (Event.status == EventStatus.CANCELLED, EventSection.CANCELLED.value),
@@ -81,8 +84,10 @@ def _build_section() -> ColumnElement[str]:
     )
 
 
-def _build_sort_keys(section: ColumnElement[str]) -> list[Any]:
+@cache
+def _build_sort_keys() -> list[Any]:
     """Order by section; upcoming events run soonest first, and the others latest first."""
+    section = _build_section()
     rank = case({member.value: index for index, member in enumerate(EventSection)}, value=section)
     start_seconds = cast(func.extract("epoch", Event.start_at), BigInteger)
     is_upcoming = section == EventSection.UPCOMING.value

@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
+from tarhab.core.clock import get_now
 from tests.contacts.factories import create_contact
 from tests.events.factories import build_dates, create_event, set_status
 from tests.invoices.factories import create_invoice, create_payment
@@ -96,3 +99,11 @@ def test_venues_are_suggested_most_used_first(owner, other_owner):
     for venue in ["Riyadh Front", "Riyadh Front", "Studio 5"]:
         create_event(owner, venue=venue)
     assert owner.get("/venues")["items"] == ["Riyadh Front", "Studio 5"]
+
+
+def test_an_event_moves_to_the_past_section_as_time_passes(owner, time_machine):
+    create_event(owner, **build_dates(1, 2))
+    [before] = owner.get("/events")["items"]
+    time_machine.move_to(get_now() + timedelta(hours=3))
+    [after] = owner.get("/events")["items"]
+    assert (before["section"], after["section"]) == ("upcoming", "past")

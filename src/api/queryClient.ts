@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
@@ -21,6 +22,8 @@ declare module '@tanstack/react-query' {
 }
 
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+/** Short, because data that is not yet written is lost when the app is killed. */
+const WRITE_INTERVAL_MS = 100;
 
 /** Feeds React Query the phone's connection and foreground state. It refetches on both. */
 export function connectQueryManagers(network: Network): void {
@@ -64,6 +67,22 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** The cache also reports each start of a fetch and each failure, which change nothing stored. */
+function skipUnchangedWrites(persister: Persister): Persister {
+  let writtenVersion = '';
+  return {
+    ...persister,
+    persistClient(client) {
+      const version = client.clientState.queries
+        .map(({ queryHash, state }) => `${queryHash}@${state.dataUpdateCount}`)
+        .join();
+      if (version === writtenVersion) return;
+      writtenVersion = version;
+      return persister.persistClient(client);
+    },
+  };
+}
+
 /** Persists the query cache to a file in the directory of `scope`. */
 export function createPersistOptions(
   fileStorage: FileStorage,
@@ -72,6 +91,7 @@ export function createPersistOptions(
   const persister = createAsyncStoragePersister({
     key: `${getScopeDirectory(scope)}/queries.json`,
     serialize: serializeCache,
+    throttleTime: WRITE_INTERVAL_MS,
     storage: {
       getItem: (path) => fileStorage.readText(path),
       removeItem: (path) => fileStorage.deleteFile(path),
@@ -81,7 +101,7 @@ export function createPersistOptions(
     },
   });
   return {
-    persister,
+    persister: skipUnchangedWrites(persister),
     maxAge: CACHE_LIFETIME_MS,
     // A new release may expect other response shapes.
     buster: Constants.expoConfig?.version,
